@@ -1,0 +1,81 @@
+"""What a route can ask for: the context, the request's transaction, and its caller."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Header
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.core.errors import OwnerRequiredError
+from app.models.delivery_companies import DeliveryCompany
+from app.services.callers import (
+    BusinessActor,
+    SignedInAccount,
+    authenticate_account,
+    authenticate_company,
+    authenticate_member,
+)
+from app.services.context import ServerContext
+
+
+async def get_context(connection: HTTPConnection) -> ServerContext:
+    context: ServerContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[ServerContext, Depends(get_context)]
+
+
+async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory.begin() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit is never a 200.
+Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
+Bearer = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+IdempotencyKey = Annotated[
+    str | None,
+    Header(
+        alias="Idempotency-Key",
+        pattern=r"^[ -~]{1,200}$",
+        description="Repeating a request with the same key returns the first request's record.",
+    ),
+]
+
+
+async def require_account(
+    context: Context, session: Transaction, bearer: Bearer
+) -> SignedInAccount:
+    return await authenticate_account(context, session, bearer.credentials)
+
+
+async def require_member(context: Context, session: Transaction, bearer: Bearer) -> BusinessActor:
+    return await authenticate_member(context, session, bearer.credentials)
+
+
+async def require_owner(context: Context, session: Transaction, bearer: Bearer) -> BusinessActor:
+    member = await authenticate_member(context, session, bearer.credentials)
+    if not member.is_owner:
+        raise OwnerRequiredError(f"member_id={member.id} has role=staff, expected owner")
+    return member
+
+
+async def require_detached_owner(context: Context, bearer: Bearer) -> BusinessActor:
+    async with context.session_factory.begin() as session:
+        return await require_owner(context, session, bearer)
+
+
+async def require_company(session: Transaction, bearer: Bearer) -> DeliveryCompany:
+    return await authenticate_company(session, bearer.credentials)
+
+
+AccountCaller = Annotated[SignedInAccount, Depends(require_account)]
+MemberCaller = Annotated[BusinessActor, Depends(require_member)]
+OwnerCaller = Annotated[BusinessActor, Depends(require_owner)]
+CompanyCaller = Annotated[DeliveryCompany, Depends(require_company)]
+# A detached caller holds no database connection. It is for routes that wait on the network or
+# on password hashing; they take no Transaction, and their service opens short ones.
+DetachedOwnerCaller = Annotated[BusinessActor, Depends(require_detached_owner)]

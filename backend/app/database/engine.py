@@ -1,0 +1,29 @@
+"""The connection pool and its sessions."""
+
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from app.core.settings import DatabaseSettings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Bound values include customer details, which must stay out of logged errors.
+        hide_parameters=True,
+        # Responses give times in UTC, whatever time zone the database server is set to.
+        connect_args={"options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    # With close_resets_only=False, use of a closed session raises instead of leaking a connection.
+    return async_sessionmaker(engine, expire_on_commit=False, close_resets_only=False)

@@ -1,0 +1,7 @@
+"""The production entry point: `uvicorn app.main:app`."""
+
+from app.core.settings import ServerSettings
+from app.factory import create_app
+from app.services.context import create_server_context
+
+app = create_app(create_server_context(ServerSettings()))

@@ -1,0 +1,44 @@
+"""Businesses, and the row lock that serializes the writes of each."""
+
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.core.errors import RecordNotFoundError
+from app.models.businesses import Business, Member
+from app.models.orders import Order
+
+# FOR NO KEY UPDATE. Under READ COMMITTED, only statements that start after the lock is granted
+# see the previous holder's writes, so callers read all other state after this statement.
+LOCK_BUSINESS = (
+    select(Business).with_for_update(key_share=True).execution_options(populate_existing=True)
+)
+LOCK_BUSINESS_BY_ID = LOCK_BUSINESS.where(Business.id == bindparam("business_id"))
+LOCK_BUSINESS_BY_ORDER_ID = LOCK_BUSINESS.where(
+    Business.id
+    == select(Order.business_id).where(Order.id == bindparam("order_id")).scalar_subquery()
+)
+
+
+async def lock_business(session: AsyncSession, business_id: UUID) -> Business:
+    business = await session.scalar(LOCK_BUSINESS_BY_ID, {"business_id": business_id})
+    if business is None:
+        raise RecordNotFoundError(f"business_id={business_id} does not exist")
+    return business
+
+
+async def lock_business_of_order(session: AsyncSession, order_id: UUID) -> Business:
+    business = await session.scalar(LOCK_BUSINESS_BY_ORDER_ID, {"order_id": order_id})
+    if business is None:
+        raise RecordNotFoundError(f"order_id={order_id} does not exist")
+    return business
+
+
+async def read_business(session: AsyncSession, business_id: UUID) -> Business:
+    return await session.get_one(Business, business_id)
+
+
+async def find_membership(session: AsyncSession, account_id: UUID) -> Row[Member, Business] | None:
+    statement = select(Member, Business).join(Business).where(Member.account_id == account_id)
+    return (await session.execute(statement)).one_or_none()

@@ -1,0 +1,62 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from app.core.enums import CancelReason, OrderStatus, PackageSize, Vehicle
+from app.schemas.addresses import Address, OptionalPointInput
+from app.schemas.base import RequestBody, ResponseBody
+from app.schemas.fields import Kwd, Latitude, Longitude, MobileNumber, OptionalName
+from app.schemas.pickup_locations import PickupDetails
+
+
+class DeliveryTerms(ResponseBody):
+    id: UUID
+    size: PackageSize
+    vehicle: Vehicle
+    fee_kwd: Kwd
+    cod_kwd: Kwd
+
+
+class Offer(DeliveryTerms):
+    """A broadcast order. It has no name, phone, street or package description."""
+
+    pickup_area: str
+    drop_area: str
+    expires_at: datetime
+
+
+class AssignedOrder(DeliveryTerms, Address):
+    """An order as the company that accepted it sees it."""
+
+    number: int
+    status: OrderStatus
+    cancel_reason: CancelReason | None
+    pickup: PickupDetails
+    customer_name: str
+    customer_phone: str
+    drop_lat: float | None
+    drop_lng: float | None
+    package_desc: str | None
+    driver_name: str | None
+    driver_phone: str | None
+    updated_at: datetime
+
+
+class CourierEventInput(OptionalPointInput):
+    status: Literal[
+        OrderStatus.ACCEPTED, OrderStatus.PICKED_UP, OrderStatus.IN_TRANSIT, OrderStatus.DELIVERED
+    ]
+    driver_name: OptionalName = None
+    driver_phone: MobileNumber | None = None
+
+
+class CourierEventResult(ResponseBody):
+    is_applied: bool = Field(description="False for a repeated or earlier status.")
+    order: AssignedOrder
+
+
+class PositionInput(RequestBody):
+    lat: Latitude
+    lng: Longitude

@@ -1,0 +1,43 @@
+"""The ways in which an order ends without a delivery."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.core.enums import CancelReason, OrderStatus
+from app.core.errors import OrderNotCancellableError
+from app.repositories.businesses import lock_business
+from app.repositories.orders import lock_order, read_order
+from app.services.callers import BusinessActor
+from app.services.order_transitions import transition_order
+
+MERCHANT_CANCELLABLE_STATUSES = (OrderStatus.BROADCAST, OrderStatus.ACCEPTED)
+
+
+async def cancel_order_as_merchant(
+    session: AsyncSession, actor: BusinessActor, order_id: UUID, now: datetime
+) -> None:
+    """Cancel an order. Repeating the call changes nothing, so a lost response can be retried."""
+    business = await lock_business(session, actor.business_id)
+    order = await read_order(session, business.id, order_id)
+    if order.status is OrderStatus.CANCELLED:
+        return
+    if order.status not in MERCHANT_CANCELLABLE_STATUSES:
+        raise OrderNotCancellableError(
+            f"order_id={order.id} has status={order.status}, expected broadcast or accepted",
+            details={"current_status": order.status},
+        )
+    order.cancel_reason = CancelReason.MERCHANT_CANCELLED
+    await transition_order(
+        session, business, order, OrderStatus.CANCELLED, actor=f"merchant:{actor.id}", now=now
+    )
+
+
+async def expire_order(session: AsyncSession, order_id: UUID, now: datetime) -> None:
+    """Expire an overdue order, unless another transaction has changed its status first."""
+    business, order = await lock_order(session, order_id)
+    if order.status is OrderStatus.BROADCAST:
+        await transition_order(
+            session, business, order, OrderStatus.EXPIRED, actor="system", now=now
+        )
