@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { queryClient } from '@/api/queryClient';
+import { useDeviceSettings } from '@/store/deviceSettings';
+import { SIGNED_OUT_STATE, useSignInState } from '@/store/signInState';
+import { App } from '../../../mobile/App';
+import { fakeAccessTokenStorage } from '../../fakeAccessTokenStorage';
+import { FakeApi } from './FakeApi';
+import { FakeWebSocket } from './FakeWebSocket';
+
+configure({ asyncUtilTimeout: 20_000 });
+globalThis.WebSocket = FakeWebSocket;
+// Responses arrive over real HTTP, at times that no test step controls.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+export const user = userEvent.setup();
+export let api: FakeApi;
+export let services;
+
+beforeEach(async () => {
+  useSignInState.setState(SIGNED_OUT_STATE);
+  useDeviceSettings.setState(useDeviceSettings.getInitialState());
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+  api = new FakeApi();
+  services = {
+    apiUrl: await api.start(),
+    accessTokenStorage: fakeAccessTokenStorage,
+    layoutDirection: { isRTL: false, reloadInDirection: jest.fn() },
+    paymentBrowser: { openPaymentPage: jest.fn() },
+  };
+});
+
+afterEach(async () => {
+  await closeApp();
+  api.stop();
+});
+
+/** Ends the process as far as the app can tell: only AsyncStorage remains. */
+export async function closeApp() {
+  await cleanupAsync();
+  queryClient.clear();
+}
+
+export async function renderApp() {
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+export async function renderSignedInApp() {
+  await fakeAccessTokenStorage.writeToken('token');
+  await useSignInState.setState({ account: api.account });
+  await renderApp();
+}
+
+export async function tapButton(name) {
+  await user.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+export async function selectOption(name) {
+  await user.press(await screen.findByRole('radio', { name }));
+}
+
+export async function fillField(label, value) {
+  await user.paste(await screen.findByLabelText(label), value);
+}
+
+export function streamEvents(afterSequence = 0) {
+  return act(async () => FakeWebSocket.latest.deliverBatch(api.buildEventBatch(afterSequence)));
+}

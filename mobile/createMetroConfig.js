@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = function createMetroConfig(projectRoot) {
+  return withNativeWind(getDefaultConfig(projectRoot), {
+    input: path.join(__dirname, 'global.css'),
+    // NativeWind's default on a phone is 14.
+    inlineRem: 16,
+  });
+};

@@ -1,0 +1,33 @@
+import { persistOptions } from '@/api/cachePersistence';
+import { getAccount, type SignInResponse } from '@/api/generated';
+import { queryClient } from '@/api/queryClient';
+import { closeConfirmation } from '@/components/sheet/confirmation';
+import type { Services } from '@/services/services';
+import { SIGNED_OUT_STATE, useSignInState } from '@/store/signInState';
+
+export async function beginSignIn(services: Services, response: SignInResponse): Promise<void> {
+  await services.accessTokenStorage.writeToken(response.access_token);
+  useSignInState.setState({
+    accessToken: response.access_token,
+    account: response.account,
+    eventCursor: response.account.membership?.latest_sequence ?? 0,
+    hasExpired: false,
+  });
+}
+
+/** Removes the sign-in and all of the business's data from this phone. */
+export async function endSignIn(services: Services, { hasExpired = false } = {}): Promise<void> {
+  useSignInState.setState({ ...SIGNED_OUT_STATE, hasExpired });
+  closeConfirmation();
+  queryClient.clear();
+  await Promise.all([
+    services.accessTokenStorage.deleteToken(),
+    persistOptions.persister.removeClient(),
+  ]);
+}
+
+export async function refreshAccount(): Promise<void> {
+  const { accessToken } = useSignInState.getState();
+  const account = await getAccount();
+  if (useSignInState.getState().accessToken === accessToken) useSignInState.setState({ account });
+}

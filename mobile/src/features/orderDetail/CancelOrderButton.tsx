@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cancelOrder, type OrderDetail } from '@/api/generated';
+import { refreshQueries } from '@/api/queryClient';
+import { Button } from '@/components/Button';
+import { requestConfirmation } from '@/components/sheet/confirmation';
+import { showSuccessToast } from '@/components/toasts';
+import { ORDER_KEYS } from '@/features/orders/orderQueries';
+import { formatOrderNumber } from '@/features/orders/orderStatus';
+import { useAction } from '@/hooks/useAction';
+
+export function CancelOrderButton({ order }: { order: OrderDetail }): ReactNode {
+  const { t } = useTranslation();
+
+  const cancellation = useAction(async () => {
+    // A refusal means that the status on screen is out of date, so it refreshes too.
+    await cancelOrder(order.id).finally(() =>
+      refreshQueries({ queryKey: [ORDER_KEYS.detail, order.id] }),
+    );
+    showSuccessToast(t('orderDetail.holdReleased', { amount: order.fee_kwd }));
+  });
+
+  function confirmCancellation(): void {
+    requestConfirmation({
+      icon: 'close-circle-outline',
+      title: t('orderDetail.cancelTitle', { number: formatOrderNumber(order.number) }),
+      message: t('orderDetail.cancelMessage', {
+        customer: order.customer_name,
+        amount: order.fee_kwd,
+      }),
+      confirmLabel: t('orderDetail.confirmCancel'),
+      cancelLabel: t('orderDetail.keep'),
+      isDestructive: true,
+      onConfirm: cancellation.mutate,
+    });
+  }
+
+  return (
+    <Button
+      label={t('orderDetail.cancel')}
+      variant="danger"
+      isBusy={cancellation.isPending}
+      onPress={confirmCancellation}
+    />
+  );
+}

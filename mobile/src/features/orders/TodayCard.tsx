@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/Amount';
+import { GradientCard } from '@/components/GradientCard';
+import { LabeledValue } from '@/components/LabeledValue';
+import { Skeleton, SkeletonBar } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { useWallet } from '@/features/wallet/walletQueries';
+import { useDailySummary } from './orderQueries';
+
+export function TodayCard(): ReactNode {
+  const { t } = useTranslation();
+  const summary = useDailySummary();
+  const wallet = useWallet();
+
+  if (!summary.data || !wallet.data) {
+    if (summary.isError || wallet.isError) return null;
+    return (
+      <Skeleton>
+        <SkeletonBar className="h-[74px] rounded-card" />
+      </Skeleton>
+    );
+  }
+  return (
+    <GradientCard className="flex-row justify-between gap-3 px-4 py-3">
+      <LabeledValue label={t('wallet.available')} color="on-primary" className="shrink">
+        <Amount kwd={wallet.data.available_kwd} variant="heading" color="on-primary" />
+      </LabeledValue>
+      <LabeledValue label={t('orders.deliveredToday')} color="on-primary">
+        <Text variant="heading" color="on-primary">
+          {summary.data.delivered_today_count}
+        </Text>
+      </LabeledValue>
+      <LabeledValue label={t('orders.cashToday')} color="on-primary" className="shrink">
+        <Amount kwd={summary.data.cash_today_kwd} variant="heading" color="on-primary" />
+      </LabeledValue>
+    </GradientCard>
+  );
+}

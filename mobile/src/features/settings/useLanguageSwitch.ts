@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Language } from '@/api/generated';
+import { requestConfirmation } from '@/components/sheet/confirmation';
+import { useAction } from '@/hooks/useAction';
+import { getLanguage } from '@/i18n/i18n';
+import { useServices } from '@/services/services';
+import { useDeviceSettings } from '@/store/deviceSettings';
+
+/**
+ * Returns a function that asks before it reloads the app in another language. This is the only
+ * reload: one triggered by a direction mismatch would loop on a host that resets the direction.
+ */
+export function useLanguageSwitch(): (language: Language) => void {
+  const { t } = useTranslation();
+  const { layoutDirection } = useServices();
+
+  const action = useAction(async (language: Language) => {
+    // A persisted store's setState resolves when the write to storage has finished.
+    await useDeviceSettings.setState({ language });
+    await layoutDirection.reloadInDirection(language === 'ar');
+  });
+
+  return (language) => {
+    if (language === getLanguage()) return;
+    requestConfirmation({
+      icon: 'language-outline',
+      title: t('settings.reloadTitle', { language: t(`settings.languages.${language}`) }),
+      message: t('settings.reloadMessage'),
+      confirmLabel: t('settings.reload'),
+      onConfirm: () => action.mutate(language),
+    });
+  };
+}

@@ -1,0 +1,41 @@
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getMonthlySpend,
+  getWallet,
+  listTransactions,
+  type MonthlySpend,
+  type TransactionResponse,
+  type WalletResponse,
+} from '@/api/generated';
+import { CURSOR_PAGINATION, queryClient, refreshQueries } from '@/api/queryClient';
+import type { PagedQuery } from '@/components/PagedList';
+
+const QUERY_KEY = 'wallet';
+
+export function useWallet(): UseQueryResult<WalletResponse> {
+  return useQuery({ queryKey: [QUERY_KEY, 'totals'], queryFn: getWallet });
+}
+
+export function useMonthlySpend(month: string): UseQueryResult<MonthlySpend> {
+  return useQuery({
+    queryKey: [QUERY_KEY, 'spend', month],
+    queryFn: () => getMonthlySpend({ month }),
+  });
+}
+
+export function useTransactions(month: string): PagedQuery<TransactionResponse> {
+  return useInfiniteQuery({
+    queryKey: [QUERY_KEY, 'transactions', month],
+    queryFn: ({ pageParam }) => listTransactions({ month, cursor: pageParam }),
+    ...CURSOR_PAGINATION,
+  });
+}
+
+export function refreshWallet(): Promise<void> {
+  return refreshQueries({ queryKey: [QUERY_KEY] });
+}
+
+export function isCachedBalanceStale(balanceKwd: string): boolean {
+  const cachedWallet = queryClient.getQueryData<WalletResponse>([QUERY_KEY, 'totals']);
+  return cachedWallet !== undefined && cachedWallet.balance_kwd !== balanceKwd;
+}

@@ -1,0 +1,20 @@
+export const addresses = {
+  area: 'المنطقة',
+  chooseArea: 'اختر المنطقة',
+  searchAreas: 'ابحث عن منطقة',
+  block: 'القطعة',
+  street: 'الشارع',
+  building: 'المبنى',
+  avenue: 'الجادة',
+  floor: 'الدور',
+  apartment: 'الشقة',
+  notes: 'ملاحظات للسائق',
+  parts: {
+    block: 'قطعة {{value}}',
+    street: 'شارع {{value}}',
+    avenue: 'جادة {{value}}',
+    building: 'مبنى {{value}}',
+    floor: 'الدور {{value}}',
+    apartment: 'شقة {{value}}',
+  },
+};

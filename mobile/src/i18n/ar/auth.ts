@@ -1,0 +1,18 @@
+export const auth = {
+  email: 'البريد الإلكتروني',
+  password: 'كلمة المرور',
+  passwordHint: '8 خانات على الأقل',
+  signInTitle: 'حيّاك الله',
+  signIn: 'تسجيل الدخول',
+  expired: 'انتهى تسجيل دخولك. سجّل مرة أخرى للمتابعة.',
+  newToTarish: 'جديد في طارش؟',
+  createAnAccount: 'أنشئ حساباً',
+  signUpTitle: 'أنشئ حسابك',
+  signUpSubtitle: 'دقائق وترسل أول طلب.',
+  signUp: 'إنشاء الحساب',
+  haveAccount: 'عندك حساب؟',
+  useAnotherAccount: 'استخدام حساب آخر',
+  signOut: 'تسجيل الخروج',
+  signOutTitle: 'تسجيل الخروج؟',
+  signOutMessage: 'لن تظهر على هذا الهاتف طلبات وتنبيهات {{email}}.',
+};

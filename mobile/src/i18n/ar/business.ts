@@ -1,0 +1,20 @@
+export const business = {
+  title: 'النشاط التجاري',
+  setupTitle: 'عرّفنا بنشاطك',
+  setupSubtitle: 'سيظهر هذا الاسم للسائقين ولعملائك.',
+  finishSetup: 'متابعة',
+  name: 'اسم النشاط',
+  phone: 'هاتف النشاط',
+  type: 'نوع النشاط',
+  types: {
+    store: 'متجر',
+    restaurant: 'مطعم',
+    pharmacy: 'صيدلية',
+    retail: 'تجزئة',
+    other: 'أخرى',
+  },
+  roles: {
+    owner: 'المالك',
+    staff: 'موظف',
+  },
+};

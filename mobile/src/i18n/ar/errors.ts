@@ -1,0 +1,26 @@
+import type { RequestErrorCode } from '@/api/RequestError';
+
+export const errors = {
+  offline: 'أنت غير متصل، فلم يتم إرسال شيء. اتصل وحاول مرة أخرى.',
+  unreachable: 'تعذّر الوصول إلى طارش. حاول مرة أخرى.',
+  internal_error: 'حدث خطأ. حاول مرة أخرى.',
+  database_unavailable: 'الخدمة مشغولة حالياً. حاول مرة أخرى.',
+  payments_unavailable: 'الدفع غير متاح حالياً. حاول بعد قليل.',
+  validation_failed: 'بعض البيانات غير صحيحة. راجعها وأعد الإرسال.',
+  malformed_request: 'لم تتم العملية. تأكد من تحديث التطبيق.',
+  unauthenticated: 'سجّل الدخول مرة أخرى للمتابعة.',
+  invalid_credentials: 'البريد أو كلمة المرور غير صحيحة.',
+  business_required: 'أكمل بيانات نشاطك أولاً.',
+  business_exists: 'هذا الحساب مرتبط بنشاط تجاري من قبل.',
+  owner_required: 'هذا الإجراء للمالك فقط.',
+  not_found: 'لم يعد موجوداً. ربما حذفه أحد أعضاء الفريق.',
+  rate_limited: 'محاولات كثيرة. انتظر دقائق وحاول مرة أخرى.',
+  pickup_required: 'أضف موقع استلام أولاً.',
+  pickup_in_use: 'يوجد طلب نشط من هذا الموقع. احذفه بعد انتهاء الطلب.',
+  insufficient_balance: 'رصيد المحفظة لا يغطي رسوم التوصيل.',
+  idempotency_key_reused: 'تم الإرسال من قبل، دون تعديلاتك الأخيرة. راجع التفاصيل.',
+  order_not_cancellable: 'تغيّرت حالة الطلب ولم يعد إلغاؤه ممكناً.',
+  order_taken: 'قبلت شركة توصيل أخرى هذا الطلب.',
+  order_ended: 'انتهى هذا الطلب.',
+  status_skipped: 'لم يصل الطلب إلى هذه المرحلة بعد.',
+} satisfies Record<RequestErrorCode, string>;

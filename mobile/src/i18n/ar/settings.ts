@@ -1,0 +1,27 @@
+export const settings = {
+  more: 'المزيد',
+  thisPhone: 'هذا الهاتف',
+  title: 'الإعدادات',
+  summary: 'اللغة، المظهر، التنبيهات',
+  language: 'اللغة',
+  languages: {
+    en: 'English',
+    ar: 'العربية',
+  },
+  reloadTitle: 'التبديل إلى {{language}}؟',
+  reloadMessage: 'سيُعاد تشغيل طارش لتغيير اللغة والاتجاه.',
+  reload: 'أعد التشغيل الآن',
+  theme: 'المظهر',
+  themes: {
+    system: 'حسب الجهاز',
+    light: 'فاتح',
+    dark: 'داكن',
+  },
+  about: 'عن التطبيق',
+  version: 'الإصدار',
+  credits: 'المصادر',
+  areaData: 'مناطق الكويت',
+  areaDataCredit: "البيانات من Who's On First، مع GeoNames وQuattroshapes بترخيص CC BY",
+  typeface: 'الخط',
+  typefaceCredit: 'خط IBM Plex Sans Arabic، برخصة الخطوط المفتوحة',
+};

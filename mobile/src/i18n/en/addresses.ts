@@ -1,0 +1,20 @@
+export const addresses = {
+  area: 'Area',
+  chooseArea: 'Choose an area',
+  searchAreas: 'Search areas',
+  block: 'Block',
+  street: 'Street',
+  building: 'Building',
+  avenue: 'Avenue',
+  floor: 'Floor',
+  apartment: 'Apartment',
+  notes: 'Notes for the driver',
+  parts: {
+    block: 'Block {{value}}',
+    street: 'Street {{value}}',
+    avenue: 'Avenue {{value}}',
+    building: 'Building {{value}}',
+    floor: 'Floor {{value}}',
+    apartment: 'Apartment {{value}}',
+  },
+};

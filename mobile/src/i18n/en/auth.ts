@@ -1,0 +1,18 @@
+export const auth = {
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least 8 characters',
+  signInTitle: 'Welcome back',
+  signIn: 'Sign in',
+  expired: 'You were signed out. Sign in again to continue.',
+  newToTarish: 'New to Tarish?',
+  createAnAccount: 'Create an account',
+  signUpTitle: 'Create your account',
+  signUpSubtitle: 'Your first delivery is a few minutes away.',
+  signUp: 'Create account',
+  haveAccount: 'Already have an account?',
+  useAnotherAccount: 'Use another account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'This phone will stop showing orders and alerts for {{email}}.',
+};

@@ -1,0 +1,15 @@
+export const customers = {
+  title: 'Customers',
+  search: 'Search by name or phone',
+  emptyTitle: 'No customers yet',
+  emptyMessage: 'Save a customer while you send an order, and their next one takes three taps.',
+  add: 'Add customer',
+  new: 'New customer',
+  edit: 'Edit customer',
+  name: 'Customer name',
+  mobile: 'Mobile',
+  saved: 'Customer saved',
+  delete: 'Delete customer',
+  deleteMessage: 'Past orders keep their name, phone and address.',
+  deleted: 'Customer deleted',
+};

@@ -1,0 +1,26 @@
+import type { RequestErrorCode } from '@/api/RequestError';
+
+export const errors = {
+  offline: 'You’re offline, so nothing was sent. Reconnect and try again.',
+  unreachable: 'We can’t reach Tarish. Try again.',
+  internal_error: 'Something went wrong. Try again.',
+  database_unavailable: 'Tarish is busy right now. Try again.',
+  payments_unavailable: 'Payments aren’t available right now. Try again soon.',
+  validation_failed: 'Some details aren’t right. Check them and send again.',
+  malformed_request: 'That didn’t go through. Check for an app update.',
+  unauthenticated: 'Sign in again to continue.',
+  invalid_credentials: 'Wrong email or password.',
+  business_required: 'Set up your business first.',
+  business_exists: 'This account already belongs to a business.',
+  owner_required: 'Only the owner can do this.',
+  not_found: 'This is no longer there. Someone may have removed it.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  pickup_required: 'Add a pickup location first.',
+  pickup_in_use: 'An active order uses this location. Delete it once that order ends.',
+  insufficient_balance: 'The wallet doesn’t cover this delivery fee.',
+  idempotency_key_reused: 'This was already sent, before your last changes. Check its details.',
+  order_not_cancellable: 'This order has moved on and can no longer be cancelled.',
+  order_taken: 'Another delivery company took this order.',
+  order_ended: 'This order has already ended.',
+  status_skipped: 'This order isn’t at that step yet.',
+} satisfies Record<RequestErrorCode, string>;

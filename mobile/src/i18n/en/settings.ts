@@ -1,0 +1,27 @@
+export const settings = {
+  more: 'More',
+  thisPhone: 'This phone',
+  title: 'Settings',
+  summary: 'Language, theme, alerts',
+  language: 'Language',
+  languages: {
+    en: 'English',
+    ar: 'العربية',
+  },
+  reloadTitle: 'Switch to {{language}}?',
+  reloadMessage: 'Tarish reloads to change its language and direction.',
+  reload: 'Reload now',
+  theme: 'Theme',
+  themes: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  about: 'About',
+  version: 'Version',
+  credits: 'Credits',
+  areaData: 'Kuwait’s areas',
+  areaDataCredit: "Data from Who's On First, with GeoNames and Quattroshapes (CC BY)",
+  typeface: 'Typeface',
+  typefaceCredit: 'IBM Plex Sans Arabic, under the Open Font License',
+};

@@ -1,0 +1,16 @@
+export const time = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  earlier: 'Earlier',
+  later: 'Later',
+  beforeNoon: '{{time}} AM',
+  afterNoon: '{{time}} PM',
+  months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+  justNow: 'just now',
+  minutesAgo_one: '{{count}} min ago',
+  minutesAgo_other: '{{count}} min ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+};

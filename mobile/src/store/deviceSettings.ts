@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Language, PackageSize, Vehicle } from '@/api/generated';
+
+export type ThemeSetting = 'system' | 'light' | 'dark';
+
+type DeviceSettings = {
+  /** null follows the phone's language, as the layout direction then does. */
+  language: Language | null;
+  theme: ThemeSetting;
+  lastSize: PackageSize;
+  lastVehicle: Vehicle;
+};
+
+const DEFAULT_SETTINGS: DeviceSettings = {
+  language: null,
+  theme: 'system',
+  lastSize: 'small',
+  lastVehicle: 'any',
+};
+
+export const useDeviceSettings = create<DeviceSettings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'device-settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function resolveLanguage(): Language {
+  const phoneLanguage = getLocales()
+    .map((locale) => locale.languageCode)
+    .find((code) => code === 'ar' || code === 'en');
+  return useDeviceSettings.getState().language ?? phoneLanguage ?? 'en';
+}
