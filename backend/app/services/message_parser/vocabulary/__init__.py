@@ -1,0 +1,1 @@
+"""The parser's word lists. Phrases are comma-separated; case and the article are ignored."""

@@ -1,0 +1,49 @@
+"""Labels of address parts, and the words that introduce landmarks."""
+
+from app.services.message_parser.tokens import Kind, Term
+
+# An ambiguous label takes a number but never a name: "بيت 5" is an address, "بيت أمي" is not.
+ADDRESS_TERMS = {
+    Term(Kind.PART_LABEL, "block"): """
+        قطعة, قطعا, قطع, قطة, جطعة, قظعة, ق, block, blk, blok, bloc, blck, bolck, bock, bl, bk,
+        q, g, qita, qitaa, qeta, qetaa, qata, qataa, gita, gitaa, geta, gata, qit3a, qet3a, qat3a,
+        git3a, get3a, gat3a, qi63a, qe63a, qa63a, gi63a, ge63a, ga63a, g63a, q63a, gt3a, qt3a,
+        8i63a, 8e63a, 8it3a, 8et3a, 8t3a, qit3ah, qet3ah, git3ah, get3ah, g63ah, q63ah""",
+    Term(Kind.PART_LABEL, "block", rank=1): "b, بلوك",
+    Term(Kind.PART_LABEL, "street"): """
+        شارع, ش, street, st, str, stret, streat, steet, sh, shara, sharea, shari, share3, shari3,
+        shar3, share, shara3""",
+    Term(Kind.PART_LABEL, "street", rank=1): "طريق, road, rd, highway, expressway, hwy",
+    Term(Kind.PART_LABEL, "street", rank=1, is_ambiguous=True): "s",
+    Term(Kind.PART_LABEL, "avenue"): """
+        جادة, ج, avenue, ave, av, jadda, jada, jaddah, jadah, jadeh, j, lane, ln""",
+    Term(Kind.PART_LABEL, "building", is_ambiguous=True): """
+        منزل, بيت, فيلا, فيلة, فلة, م, ع, house, hse, home, villa, h, m, manzel, manzil, mnzl,
+        bait, bayt, beit""",
+    Term(Kind.PART_LABEL, "building"): """
+        مبنى, بناية, عمارة, building, bldg, bld, blg, bldng, bulding, buiding, binaya, bnaya,
+        3mara, 3imara, 3emara, 3amara""",
+    Term(Kind.PART_LABEL, "building", rank=1, is_ambiguous=True): """
+        قسيمة, شاليه, مزرعة, جاخور, plot, parcel, qaseema, qasima, gaseema, kasima, chalet, farm""",
+    Term(Kind.PART_LABEL, "floor"): "دور, طابق, د, ط, floor, flr, fl, level, dor, dour",
+    Term(Kind.PART_LABEL, "apartment"): """
+        شقة, مكتب, محل, وحدة, flat, apartment, appartment, apt, appt, office, shop, unit, suite,
+        shaqa, shaqqa, shiqqa, shaga, shagga, shiga, shigga, sheqa, shega, sha8a, shi8a""",
+    Term(Kind.PART_LABEL, "apartment", rank=1): "غرفة, room",
+    Term(Kind.FLOOR_NAME, "ground"): "أرضي, ground, gf, grnd, ardi, ardhi",
+    Term(Kind.FLOOR_NAME, "mezzanine"): "ميزانين, ميزان, mezzanine, mezanine, mezz",
+    Term(Kind.FLOOR_NAME, "basement"): "سرداب, basement, sirdab, serdab",
+    Term(Kind.COMPLEX): """
+        مجمع, برج, أبراج, مول, complex, tower, towers, mall, plaza, center, centre, mujamma""",
+    Term(Kind.LANDMARK): """
+        مقابل, جنب, بجنب, بجانب, جانب, بجوار, جوار, قرب, بالقرب من, بالقرب, قريب من, قريب, يم, خلف,
+        ورا, وراء, أمام, جدام, قدام, قبال, مجابل, صوب, عند, تقاطع, near, near to, nearby, nr,
+        opposite, opposite to, opp, behind, beside, next to, close to, in front of, infront of,
+        across from, facing, landmark, yam, wara, mgabel""",
+    Term(Kind.VENUE): """
+        جمعية, مسجد, مستشفى, مستوصف, مدرسة, حديقة, مخفر, دوار, سوق, نادي, مطعم, صيدلية, محطة, بنك,
+        فرع, شركة, فندق, جامعة, كلية, مركز, جسر, إشارة, صالون, صالة, مخبز, coop, co op, mosque,
+        masjid, hospital, clinic, school, park, garden, police, roundabout, market, supermarket,
+        club, restaurant, pharmacy, station, bank, branch, company, hotel, university, college,
+        bridge, signal, salon, bakery, palace""",
+}

@@ -1,0 +1,63 @@
+"""Contact labels, prepositions, greetings and filler."""
+
+from app.services.message_parser.tokens import Kind, Term
+
+CONVERSATION_TERMS = {
+    Term(Kind.NAME_LABEL): """
+        اسم, اسمي, اسمها, اسمه, باسم, الاسم الكامل, اسم العميل, اسم العميلة, اسم الزبون,
+        اسم الزبونة, عميل, عميلة, زبون, زبونة, name, my name, her name, his name, full name,
+        customer, customer name, client, contact name, contact person, attn, esmi, ismi, 👤""",
+    Term(Kind.RECIPIENT_LABEL): """
+        مستلم, مستلمة, اسم المستلم, اسم المستلمة, المرسل إليه, recipient, receiver,
+        recipient name, receiver name""",
+    Term(Kind.SENDER_LABEL): "مرسل, مرسلة, اسم المرسل, رقم المرسل, sender, ordered by",
+    Term(Kind.PHONE_LABEL): """
+        تلفون, تليفون, هاتف, موبايل, نقال, جوال, ت, واتساب, واتس, للتواصل, تواصل, phone, mobile,
+        mob, tel, telephone, ph, cell, contact, whatsapp, raqmi, رقمي, تلفوني, 📞, 📱, ☎, 📲""",
+    Term(Kind.PHONE_LABEL, "recipient"): "رقمها, رقمه, تلفونها, تلفونه, her number, his number",
+    Term(Kind.SECONDARY_CONTACT): """
+        حارس, سايق, سائق, خدامة, احتياطي, احتياط, بديل, آخر, إضافي, guard, haris, driver, maid,
+        alt, alternate, alternative, backup, other""",
+    Term(Kind.NUMBER_LABEL): "رقم, no, number, num, raqam",
+    Term(Kind.REFERENCE_LABEL): """
+        الرقم الآلي, رقم آلي, الآلي, الرقم الآلي للعنوان, الرقم المدني, رقم الطلب, طلب رقم,
+        رقم الفاتورة, فاتورة رقم, قطاع, ص ب, الرمز البريدي, باسي, paci, civil id, order no,
+        order number, order id, invoice, ref, reference, tracking, sector, po box, p o box, zip""",
+    Term(Kind.NOTE_LABEL): "ملاحظة, ملاحظات, note, notes, remarks, 📝",
+    Term(Kind.FROM): """
+        من, استلام, الاستلام من, عنوان الاستلام, العنوان القديم, from, pickup, pick up,
+        collect from, old address, min, mn""",
+    Term(Kind.TO): """
+        إلى, ل, لي, حق, توصيل, تسليم, عنوان التوصيل, العنوان الجديد, to, deliver, delivery, drop,
+        drop off, dropoff, new address, ila, lel, lil""",
+    Term(Kind.IN): "في, ب, ساكن, ساكنة, in, at, fi, bil, bel",
+    Term(Kind.AND): "و, and, w",
+    Term(Kind.OR): "أو, ولا, or, wala, aw",
+    Term(Kind.NEGATION): "مو, مب, مش, ليس, بدل, بدال, not, instead of, mo, mu",
+    Term(Kind.GREETING): """
+        السلام عليكم, وعليكم السلام, عليكم السلام, ورحمة الله, و رحمة الله, وبركاته, مرحبا, هلا,
+        هلا والله, أهلا, هاي, صباح الخير, صباح النور, صباح الورد, مساء الخير, مساء النور, شكرا,
+        مشكور, مشكورة, مشكورين, يعطيك العافية, يعطيكم العافية, لو سمحت, لو سمحتي, لو سمحتوا, hi,
+        hello, hey, hala, marhaba, good morning, good afternoon, good evening, thanks, thank you,
+        thx, salam alaikum, salam alaykum, salam 3alaikum, salam 3alaykom, assalamu alaikum,
+        sabah al khair""",
+    Term(Kind.FILLER): """
+        أنا, أبي, أبغى, ممكن, هذا, طلب, طلب جديد, وصلوه, وصله, وصلوا, دفع, بدفع, طريقة الدفع,
+        تمام, اوكي, معاك, معاكم, please, pls, plz, kindly, send, it, is, this, im, i am, my, the,
+        ok, order, new order, payment, pay, will pay, ana""",
+    # Phrases that contain an area name or a label, but mean something else.
+    Term(Kind.LITERAL): """
+        بعد الظهر, قبل الظهر, صلاة الظهر, أذان الظهر, وقت الظهر, باجر الظهر, اليوم الظهر,
+        تغليف هدية, كرت هدية, الطلب هدية, شامل التوصيل, مع التوصيل, including delivery,
+        with delivery""",
+}
+
+# Spellings that normalization would merge with another word: على with علي, سلام with السلام.
+EXACT_SPELLINGS = {
+    "على": Kind.IN,
+    "سلام": Kind.GREETING,
+    "آلي": Kind.REFERENCE_LABEL,
+}
+
+# Arabic prepositions and the conjunction, which are written attached to the next word.
+ATTACHED_PREFIXES = {"لل": Kind.TO, "ل": Kind.TO, "ب": Kind.IN, "ف": Kind.IN, "و": Kind.AND}
