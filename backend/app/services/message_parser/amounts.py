@@ -82,8 +82,9 @@ def read_amount(tokens: list[Token], index: int, min_start: int) -> Amount | Non
     if is_item_count or not (has_unit or ranks):
         return None
     previous = get_token(tokens, start - 1)
-    is_paid = previous.kind is Kind.PREPAID and tokens[start].kind is not Kind.PUNCTUATION
-    if is_paid or EXCLUDED_RANK in ranks:
+    has_own_label = any(token.kind is Kind.AMOUNT_LABEL for token in tokens[start:index])
+    is_paid_or_fee = previous.kind is Kind.PREPAID or previous.value == "delivery"
+    if (is_paid_or_fee and not has_own_label) or EXCLUDED_RANK in ranks:
         return Amount(value_kwd, EXCLUDED_RANK, start, end)
     return Amount(value_kwd, min(ranks, default=PRICE_RANK), start, end)
 

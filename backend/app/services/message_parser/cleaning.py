@@ -5,9 +5,11 @@ from dataclasses import dataclass
 
 from app.core.text import strip_invisible_characters
 
-# Control characters, lone surrogates, emoji selectors, and bold and code marks.
+# Control characters, lone surrogates, emoji selectors and code marks.
 IGNORED_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff\ufe0f\u20e3]|```")
-BOLD_MARK = re.compile(r"(?<!\d)\*|\*(?!\d)")
+# Between two digits, an asterisk is a multiplication sign.
+BOLD_MARK = re.compile(r"\*(?:(?<!\d\*)|(?!\d))")
+LIST_MARKER = re.compile(r"^\d{1,2}(?:[.)]| ?-)(?: |(?=[^\W\d]))", re.MULTILINE)
 DATE = r"\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?"
 TIME = r"\d{1,2}[:.]\d\d(?:[:.]\d\d)?(?:\s?(?:[ap]\.?m\.?|[صم]))?"
 TIMESTAMP = rf"(?:{DATE}[,،]?\s{{1,2}}{TIME}|{TIME}(?:[,،]?\s{{1,2}}{DATE})?)"
@@ -28,7 +30,10 @@ class CleanMessage:
 def clean_message(text: str) -> CleanMessage:
     text = "\n".join(strip_invisible_characters(text).splitlines())
     text = BOLD_MARK.sub("", IGNORED_CHARACTERS.sub("", text))
-    senders = {sender.strip() for sender in CHAT_HEADER.findall(text)}
-    if not senders:
+    # A single numbered line is more likely a house number than a list.
+    if "\n" in text and len(LIST_MARKER.findall(text)) > 1:
+        text = LIST_MARKER.sub("", text)
+    if ":" not in text:
         return CleanMessage(text, None)
+    senders = {sender.strip() for sender in CHAT_HEADER.findall(text)}
     return CleanMessage(CHAT_HEADER.sub("\n", text), senders.pop() if len(senders) == 1 else None)

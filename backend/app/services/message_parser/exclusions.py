@@ -38,7 +38,7 @@ def exclude_spans(tokens: list[Token]) -> None:
             case Kind.NEGATION:
                 end = find_negation_end(tokens, index)
             case Kind.LANDMARK:
-                end = find_landmark_end(tokens, index)
+                end = find_landmark_end(tokens, index, area_indexes)
             case _:
                 # An earlier span contains this token.
                 continue
@@ -69,11 +69,32 @@ def find_origin_end(tokens: list[Token], start: int, area_indexes: list[int]) ->
     starts_with_area = get_token(tokens, area_index).kind is Kind.AREA
     end = skip_kinds(tokens, start + 1, ORIGIN_KINDS, limit=MAX_SPAN_LENGTH)
     if get_token(tokens, end).kind in DESTINATION_KINDS and area_indexes[-1] > end:
-        has_details = any(token.kind in {Kind.AREA, Kind.PHONE} for token in tokens[start:end])
-        return end if has_details else start
-    if starts_with_area and area_indexes[0] < start and not tokens[area_indexes[0]].is_ambiguous:
+        origin_kinds = {token.kind for token in tokens[start:end]}
+        # In "أنا من الرقة ق2، التوصيل الظهر", the only address is the destination.
+        if Kind.PART_LABEL in origin_kinds and not has_address_after(tokens, end):
+            return start
+        return end if origin_kinds & {Kind.AREA, Kind.PHONE} else start
+    if starts_with_area and area_indexes[0] < start and is_destination(tokens, area_indexes[0]):
         return skip_kinds(tokens, area_index + 1, SINGLE_LINE_ORIGIN_KINDS, limit=MAX_SPAN_LENGTH)
     return start
+
+
+def has_address_after(tokens: list[Token], index: int) -> bool:
+    return any(
+        token.value in {"block", "street"} or (token.kind is Kind.AREA and not token.is_ambiguous)
+        for token in tokens[index : index + MAX_SPAN_LENGTH]
+    )
+
+
+def is_destination(tokens: list[Token], area_index: int) -> bool:
+    """Distinguish "to Salwa from Jabriya" from the person in "Salwa from Jabriya"."""
+    next_index = skip_kinds(tokens, area_index + 1, SEPARATORS)
+    previous_index = skip_kinds(tokens, area_index - 1, SEPARATORS, step=-1)
+    return (
+        not tokens[area_index].is_ambiguous
+        or get_token(tokens, next_index).kind is Kind.PART_LABEL
+        or get_token(tokens, previous_index).kind in {Kind.TO, Kind.AREA_LABEL, Kind.NUMBER}
+    )
 
 
 def find_negation_end(tokens: list[Token], start: int) -> int:
@@ -85,7 +106,7 @@ def find_negation_end(tokens: list[Token], start: int) -> int:
     return index + 1 if kind is Kind.AREA else start
 
 
-def find_landmark_end(tokens: list[Token], start: int) -> int:
+def find_landmark_end(tokens: list[Token], start: int, area_indexes: list[int]) -> int:
     index = find_value_index(tokens, start)
     first = get_token(tokens, index)
     if first.kind is Kind.PART_LABEL:
@@ -93,6 +114,9 @@ def find_landmark_end(tokens: list[Token], start: int) -> int:
         if get_token(tokens, index).kind is Kind.NUMBER:
             return index + 1
     end = skip_kinds(tokens, index, LANDMARK_KINDS)
-    # In "near the mosque Salmiya block 4", the area starts the address.
-    ends_with_area = end - 1 > index and tokens[end - 1].kind is Kind.AREA
-    return end - 1 if ends_with_area and get_token(tokens, end).value == "block" else end
+    ends_with_first_area = end - 1 > index and area_indexes[:1] == [end - 1]
+    if not ends_with_first_area or get_token(tokens, end).value != "block":
+        return end
+    # The area starts the address in "near the mosque Rawda block 4", but not in "جمعية الروضة ق4".
+    previous = tokens[end - 2]
+    return end if previous.kind is Kind.VENUE and not previous.key.isascii() else end - 1

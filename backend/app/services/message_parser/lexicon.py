@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import lru_cache
 
 from app.core.kuwait_areas import AREA_LIST
 from app.services.message_parser.spelling import (
+    CACHE_SIZE,
     build_consonant_key,
     build_phonetic_key,
     build_phrase_key,
@@ -34,9 +36,10 @@ VOCABULARY = {
 
 def build_area_index() -> dict[str, str]:
     area_ids_by_key = {
-        build_phrase_key(name): area.id
+        build_phrase_key(spelling): area.id
         for area in AREA_LIST.areas
         for name in (area.name_en, area.name_ar, *area.aliases)
+        for spelling in (name, name.replace(" ال", "ال"))
     }
     for area_id, aliases in areas.EXTRA_AREA_ALIASES.items():
         area_ids_by_key |= dict.fromkeys(build_phrase_keys(aliases), area_id)
@@ -47,7 +50,7 @@ def build_area_index() -> dict[str, str]:
 
 def build_transliteration_key(phrase_key: str) -> str:
     if " " in phrase_key:
-        return " ".join(map(build_consonant_key, phrase_key.split()))
+        return " ".join(map(build_consonant_key, phrase_key.split(" ")))
     return build_phonetic_key(phrase_key)
 
 
@@ -78,6 +81,7 @@ TERMS_BY_KEY = {
 PHRASE_PREFIX_KEYS = build_prefix_keys(TERMS_BY_KEY)
 
 
+@lru_cache(CACHE_SIZE)
 def find_term(phrase_key: str) -> Term | None:
     term = TERMS_BY_KEY.get(phrase_key)
     if term or phrase_key in NAME_START_KEYS or phrase_key in NON_NAME_KEYS:

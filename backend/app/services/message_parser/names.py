@@ -97,7 +97,7 @@ def score_name(tokens: list[Token], start: int, end: int) -> int:
     # Words directly before "block" or "area" are more likely an unlisted area.
     if right.value == "block" or following.value == "area":
         return 0
-    is_listed = tokens[start].key in NAME_START_KEYS
+    is_listed = tokens[start].key.partition(" ")[0] in NAME_START_KEYS
     is_delimited = previous.kind in DELIMITER_KINDS and (
         following.kind in DELIMITER_KINDS or (is_listed and following.kind in {Kind.FROM, Kind.IN})
     )

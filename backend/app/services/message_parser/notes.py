@@ -6,11 +6,18 @@ from app.services.message_parser.tokens import SEPARATORS, Kind, Token, get_sour
 
 TRIMMED_KINDS = SEPARATORS | {Kind.GREETING, Kind.NOTE_LABEL}
 # At the end of a fragment, these introduced a value that was extracted.
-DANGLING_KINDS = TRIMMED_KINDS | {Kind.PHONE_LABEL, Kind.NUMBER_LABEL, Kind.AND, Kind.IN}
+DANGLING_KINDS = TRIMMED_KINDS | {
+    Kind.PHONE_LABEL,
+    Kind.NUMBER_LABEL,
+    Kind.AND,
+    Kind.IN,
+    Kind.TO,
+    Kind.RECIPIENT_LABEL,
+}
 # A fragment made only of these has no information.
 EMPTY_KINDS = DANGLING_KINDS | {
-    *(Kind.FILLER, Kind.TO, Kind.FROM, Kind.REGION, Kind.AREA_LABEL, Kind.GOVERNORATE_LABEL),
-    *(Kind.NAME_LABEL, Kind.RECIPIENT_LABEL, Kind.PART_LABEL),
+    *(Kind.FILLER, Kind.FROM, Kind.REGION, Kind.AREA_LABEL, Kind.GOVERNORATE_LABEL),
+    Kind.NAME_LABEL,
 }
 
 
@@ -21,8 +28,20 @@ def collect_notes(text: str, tokens: list[Token]) -> str | None:
     return "\n".join(filter(None, fragments)) or None
 
 
+def is_empty_token(token: Token) -> bool:
+    # A governorate is left unconsumed only if no area was found, and then it is the only hint.
+    is_governorate = token.kind is Kind.REGION and bool(token.value)
+    return token.kind in EMPTY_KINDS and not is_governorate
+
+
+def is_blank_form_field(run: list[Token]) -> bool:
+    """Match a label without a value, such as "Avenue: -"."""
+    kinds = [token.kind for token in run if token.kind is not Kind.PUNCTUATION]
+    return kinds == [Kind.PART_LABEL] and any(token.key == ":" for token in run)
+
+
 def format_fragment(text: str, run: list[Token]) -> str:
-    if all(token.kind in EMPTY_KINDS for token in run):
+    if is_blank_form_field(run) or all(map(is_empty_token, run)):
         return ""
     ends_line = text[run[-1].end : run[-1].end + 1] in {"", "\n"}
     trailing_kinds = TRIMMED_KINDS if ends_line else DANGLING_KINDS

@@ -12,6 +12,7 @@ from app.services.message_parser.tokens import (
     get_token,
     is_attached,
     reserve_for_notes,
+    skip_kinds,
 )
 
 NUMERIC_KINDS = frozenset({Kind.NUMBER, Kind.NUMBER_WORD, Kind.ORDINAL})
@@ -36,6 +37,8 @@ def extract_numbered_parts(text: str, tokens: list[Token]) -> dict[str, str]:
     candidates_by_field: dict[str, list[NumberedPart]] = {}
     for index in find_indexes(tokens, Kind.PART_LABEL, Kind.AREA_LABEL):
         if part := read_part(text, tokens, index):
+            if tokens[index].key == "ش" and expects_apartment(candidates_by_field):
+                part.field = "apartment"
             reserve_for_notes(part.span, Kind.ADDRESS_PART)
             candidates_by_field.setdefault(part.field, []).append(part)
 
@@ -51,6 +54,12 @@ def extract_numbered_parts(text: str, tokens: list[Token]) -> dict[str, str]:
             values[field] = part.value
             consume_tokens(part.span, Kind.ADDRESS_PART)
     return values
+
+
+def expects_apartment(candidates_by_field: dict[str, list[NumberedPart]]) -> bool:
+    """After the street and the building of one address, ش abbreviates شقة instead of شارع."""
+    has_one_address = len(candidates_by_field.get("block", ())) <= 1
+    return has_one_address and {"street", "building"} <= candidates_by_field.keys()
 
 
 def select_part(candidates: list[NumberedPart]) -> NumberedPart | None:
@@ -79,6 +88,8 @@ def read_part(text: str, tokens: list[Token], index: int) -> NumberedPart | None
         suffix = text[tokens[value_index].end : tokens[end - 1].end]
         value = strip_leading_zeros(tokens[value_index].value) + suffix
         return NumberedPart(field, value, rank, tokens[index:end])
+    if field == "floor" and get_token(tokens, value_index).key == "g":
+        return NumberedPart(field, "ground", rank, tokens[index : value_index + 1])
     if field in {"apartment", "building"} and is_lettered_unit(tokens, value_index):
         span = tokens[index : value_index + 2]
         return NumberedPart(field, get_source_text(text, span[-2:]), rank, span)
@@ -105,10 +116,15 @@ def has_leading_value(tokens: list[Token], index: int, has_next_value: bool) -> 
     label, previous = tokens[index], get_token(tokens, index - 1)
     if label.value == "area" or not is_part_value(tokens, index - 1, label.value):
         return False
-    is_english_road = label.key.isascii() and label.value in {"block", "street", "avenue"}
-    if len(label.key) == 1 or not (label.value == "floor" or is_english_road):
+    if len(label.key) == 1 or not (label.value == "floor" or label.key.isascii()):
         return False
-    return previous.kind in {Kind.ORDINAL, Kind.FLOOR_NAME} or not has_next_value
+    if label.value in {"building", "apartment"} and previous.kind is not Kind.NUMBER:
+        return False
+    if previous.kind in {Kind.ORDINAL, Kind.FLOOR_NAME} or not has_next_value:
+        return True
+    # In "12 block 3 street", the last label has no number after it, so every number leads.
+    end = skip_kinds(tokens, index, {Kind.PART_LABEL, Kind.NUMBER})
+    return tokens[end - 1].kind is Kind.PART_LABEL and get_token(tokens, end).key in {"", "\n", ","}
 
 
 def is_avenue_number(tokens: list[Token], index: int) -> bool:

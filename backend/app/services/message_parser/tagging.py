@@ -7,18 +7,20 @@ from app.services.message_parser.lexicon import (
     find_term,
 )
 from app.services.message_parser.spelling import ARTICLE_KEYS, build_consonant_key, build_word_key
-from app.services.message_parser.tokens import Kind, Token, get_token, is_attached
+from app.services.message_parser.tokens import SEPARATORS, Kind, Token, get_token, is_attached
 from app.services.message_parser.vocabulary.conversation import ATTACHED_PREFIXES
 
 MAX_PHRASE_TOKEN_COUNT = 12
 MIN_STEM_LENGTH = 3
-UNTAGGED_KINDS = frozenset({Kind.NUMBER, Kind.PHONE, Kind.LOCATION, Kind.LINE_BREAK, Kind.ORDINAL})
+NON_WORD_KINDS = SEPARATORS | {Kind.NUMBER, Kind.PHONE, Kind.LOCATION, Kind.ORDINAL}
 UNASSIGNED_KINDS = frozenset({Kind.WORD, Kind.PUNCTUATION})
+SENTENCE_KINDS = frozenset({Kind.WORD, Kind.TO, Kind.FILLER})
 PREFIXABLE_KINDS = frozenset(
     {
         *(Kind.AREA, Kind.AREA_LABEL, Kind.DIRECTION, Kind.GOVERNORATE_LABEL, Kind.VENUE),
         *(Kind.PART_LABEL, Kind.COMPLEX, Kind.FLOOR_NAME, Kind.NUMBER_WORD, Kind.AMOUNT_LABEL),
         *(Kind.PHONE_LABEL, Kind.NUMBER_LABEL, Kind.REFERENCE_LABEL, Kind.RECIPIENT_LABEL),
+        Kind.FILLER,
     }
 )
 
@@ -28,14 +30,26 @@ def tag_tokens(tokens: list[Token]) -> list[Token]:
     index = 0
     while index < len(tokens):
         token = tokens[index]
-        match = None
-        if token.kind not in UNTAGGED_KINDS:
-            match = match_phrase(tokens, index, token.key) or match_prefixed_phrase(tokens, index)
+        if not can_start_phrase(token, tagged_tokens):
+            tagged_tokens.append(token)
+            index += 1
+            continue
+        match = match_phrase(tokens, index, token.key) or match_prefixed_phrase(tokens, index)
         replacement, index = match or ([token], index + 1)
         tagged_tokens += replacement
         if match and replacement[-1].kind is Kind.NUMBER_WORD:
             merge_compound_number(tagged_tokens)
     return tagged_tokens
+
+
+def can_start_phrase(token: Token, previous_tokens: list[Token]) -> bool:
+    if token.kind in NON_WORD_KINDS:
+        # Some emoji are labels.
+        return token.key in TERMS_BY_KEY
+    if token.kind is Kind.IN:
+        # Inside a sentence, على is a preposition and does not start the area علي صباح السالم.
+        return not previous_tokens or previous_tokens[-1].kind not in SENTENCE_KINDS
+    return True
 
 
 def match_phrase(tokens: list[Token], start: int, first_key: str) -> tuple[list[Token], int] | None:
@@ -75,6 +89,8 @@ def is_phrase_joiner(tokens: list[Token], index: int) -> bool:
 def match_prefixed_phrase(tokens: list[Token], start: int) -> tuple[list[Token], int] | None:
     """Split a word such as بالسالمية into a preposition and a phrase."""
     word = tokens[start]
+    if word.key[:1] not in ATTACHED_PREFIXES:
+        return None
     for prefix, kind in ATTACHED_PREFIXES.items():
         if not word.key.startswith(prefix) or word.key in NAME_START_KEYS:
             continue

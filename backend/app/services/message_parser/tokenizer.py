@@ -3,13 +3,14 @@
 import re
 
 from app.core.text import convert_to_western_digits
-from app.services.message_parser.lexicon import TERMS_BY_KEY, find_term
+from app.services.message_parser.lexicon import AREA_IDS_BY_KEY, TERMS_BY_KEY, find_term
 from app.services.message_parser.spelling import build_word_key
 from app.services.message_parser.tokens import Kind, Token
 from app.services.message_parser.vocabulary.conversation import EXACT_SPELLINGS
 
+BLOCK_ABBREVIATION = "ق"
 # Digit group lengths in which people write an 8-digit number.
-PHONE_GROUPINGS = ("8", "44", "35", "53", "26", "332", "323", "233", "422", "224", "2222", "134")
+PHONE_GROUPINGS = ("8", "44", "35", "53", "26", "332", "323", "233", "422", "2222")
 NATIONAL_NUMBER = "|".join(
     r"(?:[^\S\n]|[-\u2010-\u2015]| - )".join(f"[0-9]{{{length}}}" for length in grouping)
     for grouping in PHONE_GROUPINGS
@@ -18,10 +19,15 @@ ARABIZI_TERMS = "|".join(
     sorted((key for key in TERMS_BY_KEY if key.isalnum() and not key.isalpha()), reverse=True)
 )
 ARABIC_LETTER = r"[\u0621-\u065f\u0670-\u06d3\ufb50-\ufdf2\ufe70-\ufefc]"
+# The first alternative that matches wins; the first four are the most frequent. An `alphanumeric`
+# run may be one Arabizi word, so it excludes 0, 1 and 4, which never stand for letters.
 TOKEN_PATTERN = re.compile(
     rf"""
     (?=[^ ])(?:
-      (?P<arabic_word>(?:(?:ال|لل|[بلو])?عبد[ ](?=ال))?{ARABIC_LETTER}+)
+      (?P<plain_word>[a-z]++(?=[ ,\n]|$))
+    | (?P<arabic_word>(?:(?:ال|لل|[بلو])?عبد[ ](?=ال))?{ARABIC_LETTER}+)
+    | (?P<line_break>\n)
+    | (?P<symbol>[^\w\s+(])
     | (?=[0-9+(])(?:
         (?P<coordinates>[0-9]{{2}}\.[0-9]{{3,20}}(?:[ ]?[,،][ ]?|[ ])[0-9]{{2}}\.[0-9]{{4,20}}
           | [0-9]{{2}}\.[0-9]{{2,20}},[ ]?4[678]\.[0-9]{{2,20}})
@@ -38,7 +44,6 @@ TOKEN_PATTERN = re.compile(
     | (?P<arabizi_term>(?=[a-z8][a-z]{{0,5}}[368])(?:{ARABIZI_TERMS}))
     | (?P<number>[0-9]+(?:\.[0-9]{{1,7}}(?![0-9]))?)
     | (?P<word>[a-zà-öø-ž]+(?:['’`][a-z]+)*|[^\W\d_]+)
-    | (?P<line_break>\n)
     | (?P<punctuation>\S)
     )""",
     re.VERBOSE | re.IGNORECASE,
@@ -54,6 +59,7 @@ KINDS_BY_GROUP: dict[str | None, Kind] = {
     "time": Kind.LITERAL,
     "number": Kind.NUMBER,
     "line_break": Kind.LINE_BREAK,
+    "symbol": Kind.PUNCTUATION,
     "punctuation": Kind.PUNCTUATION,
 }
 
@@ -63,11 +69,25 @@ def split_tokens(text: str) -> list[Token]:
     western_text = convert_to_western_digits(text)
     tokens: list[Token] = []
     for match in TOKEN_PATTERN.finditer(western_text):
-        if match.lastgroup == "alphanumeric":
+        group = match.lastgroup
+        if group == "alphanumeric":
             tokens += split_alphanumeric(match)
+        elif group == "arabic_word" and match[0].endswith(BLOCK_ABBREVIATION):
+            tokens += split_block_abbreviation(build_token(match))
         else:
             tokens.append(build_token(match))
     return tokens
+
+
+def split_block_abbreviation(word: Token) -> list[Token]:
+    """Separate an area from a block label typed without a space, as in السالميةق4."""
+    area_key = word.key.removesuffix(BLOCK_ABBREVIATION)
+    if area_key not in AREA_IDS_BY_KEY:
+        return [word]
+    return [
+        Token(Kind.WORD, area_key, word.start, word.end - 1),
+        Token(Kind.WORD, BLOCK_ABBREVIATION, word.end - 1, word.end),
+    ]
 
 
 def split_alphanumeric(match: re.Match[str]) -> list[Token]:
@@ -85,8 +105,9 @@ def split_alphanumeric(match: re.Match[str]) -> list[Token]:
 def build_token(match: re.Match[str]) -> Token:
     text = match[0]
     start, end = match.span()
-    if kind := KINDS_BY_GROUP.get(match.lastgroup):
-        return Token(kind, text, start, end, text)
-    if match.lastgroup == "ordinal":
+    group = match.lastgroup
+    if group in KINDS_BY_GROUP:
+        return Token(KINDS_BY_GROUP[group], text, start, end, text)
+    if group == "ordinal":
         return Token(Kind.ORDINAL, text, start, end, text[: -len("th")])
     return Token(EXACT_SPELLINGS.get(text, Kind.WORD), build_word_key(text), start, end)

@@ -113,7 +113,10 @@ def find_value_index(tokens: list[Token], label_index: int) -> int:
     index = label_index + 1
     while index < len(tokens) and index <= label_index + MAX_LABEL_SUFFIX_LENGTH:
         token = tokens[index]
-        is_wrapped = token.key == "\n" and tokens[index - 1].key == ":"
+        # A value is on the next line only after a colon, or after a label alone on its line.
+        is_wrapped = token.key == "\n" and (
+            tokens[index - 1].key == ":" or get_token(tokens, index - 2).kind is Kind.LINE_BREAK
+        )
         if not (token.key in LABEL_SUFFIX_KEYS or token.kind is Kind.NUMBER_LABEL or is_wrapped):
             break
         index += 1

@@ -1,14 +1,20 @@
 """Labels of address parts, and the words that introduce landmarks."""
 
+from itertools import product
+
 from app.services.message_parser.tokens import Kind, Term
+
+# Every Latin spelling of قطعة, letter by letter: qit3a, ge63ah, 8a63a.
+ARABIZI_BLOCK_LABELS = ",".join(
+    map("".join, product("qg8", ("", "a", "e", "i"), "t6", ("3a", "3ah", "3h", "aa")))
+)
 
 # An ambiguous label takes a number but never a name: "بيت 5" is an address, "بيت أمي" is not.
 ADDRESS_TERMS = {
-    Term(Kind.PART_LABEL, "block"): """
+    Term(Kind.PART_LABEL, "block"): f"""
         قطعة, قطعا, قطع, قطة, جطعة, قظعة, ق, block, blk, blok, bloc, blck, bolck, bock, bl, bk,
-        q, g, qita, qitaa, qeta, qetaa, qata, qataa, gita, gitaa, geta, gata, qit3a, qet3a, qat3a,
-        git3a, get3a, gat3a, qi63a, qe63a, qa63a, gi63a, ge63a, ga63a, g63a, q63a, gt3a, qt3a,
-        8i63a, 8e63a, 8it3a, 8et3a, 8t3a, qit3ah, qet3ah, git3ah, get3ah, g63ah, q63ah""",
+        q, g, qita, qeta, qata, gita, geta, gata, qitah, qi6a, qe6a, gi6a, ge6a, ga6a,
+        {ARABIZI_BLOCK_LABELS}""",
     Term(Kind.PART_LABEL, "block", rank=1): "b, بلوك",
     Term(Kind.PART_LABEL, "street"): """
         شارع, ش, street, st, str, stret, streat, steet, sh, shara, sharea, shari, share3, shari3,
@@ -35,7 +41,7 @@ ADDRESS_TERMS = {
     Term(Kind.FLOOR_NAME, "basement"): "سرداب, basement, sirdab, serdab",
     Term(Kind.COMPLEX): """
         مجمع, برج, أبراج, مول, complex, tower, towers, mall, plaza, center, centre, mujamma""",
-    Term(Kind.LANDMARK): """
+    Term(Kind.LANDMARK, "landmark"): """
         مقابل, جنب, بجنب, بجانب, جانب, بجوار, جوار, قرب, بالقرب من, بالقرب, قريب من, قريب, يم, خلف,
         ورا, وراء, أمام, جدام, قدام, قبال, مجابل, صوب, عند, تقاطع, near, near to, nearby, nr,
         opposite, opposite to, opp, behind, beside, next to, close to, in front of, infront of,

@@ -30,13 +30,20 @@ EXTRA_AREA_ALIASES = {
     "shuwaikh-industrial": "shuwaikh indl, shuwaikh sinaiya, industrial shuwaikh",
     "south-abdullah-al-mubarak": "janoub abdullah al mubarak",
     "south-khaitan": "khaitan south, خيطان الجنوبية",
-    "west-abdullah-al-mubarak": "gharb abdullah al mubarak",
+    "west-abdullah-al-mubarak": "gharb abdullah al mubarak, غرب عبدالله",
+    "zahra": "الزهرة",
 }
+
+# Areas that people write beside a wider name, other than a governorate or a prefix of their id.
+PARENT_AREA_IDS = {"sabah-al-ahmad-sea-city": "khiran", "free-trade-zone": "shuwaikh"}
+
+# Words that begin several area names and identify none.
+INCOMPLETE_AREA_NAMES = "صباح, عبدالله, جابر, مبارك, sabah, abdullah, jaber, mubarak"
 
 # Area names that are also ordinary words. They count only beside other parts of an address.
 WORD_LIKE_AREA_NAMES = """
     السلام, هدية, الظهر, الضهر, الصديق, شرق, القصر, الري, الشعب, العيون, الواحة, الروضة, النهضة,
-    الرقة, القبلة, الوسطى, كبد, جبد, الصبية, البدع, الديرة, النزهة, salam, rai"""
+    الرقة, القبلة, الوسطى, كبد, جبد, الصبية, البدع, الديرة, النزهة, الزهرة, salam, rai"""
 
 # Area names that are also names of people. The same condition applies.
 PERSON_LIKE_AREA_NAMES = """

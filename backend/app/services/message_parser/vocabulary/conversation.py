@@ -13,12 +13,13 @@ CONVERSATION_TERMS = {
     Term(Kind.SENDER_LABEL): "مرسل, مرسلة, اسم المرسل, رقم المرسل, sender, ordered by",
     Term(Kind.PHONE_LABEL): """
         تلفون, تليفون, هاتف, موبايل, نقال, جوال, ت, واتساب, واتس, للتواصل, تواصل, phone, mobile,
-        mob, tel, telephone, ph, cell, contact, whatsapp, raqmi, رقمي, تلفوني, 📞, 📱, ☎, 📲""",
+        mob, tel, telephone, ph, cell, contact, whatsapp, raqmi,
+        ra8mi, ragmi, رقمي, تلفوني, 📞, 📱, ☎, 📲""",
     Term(Kind.PHONE_LABEL, "recipient"): "رقمها, رقمه, تلفونها, تلفونه, her number, his number",
     Term(Kind.SECONDARY_CONTACT): """
         حارس, سايق, سائق, خدامة, احتياطي, احتياط, بديل, آخر, إضافي, guard, haris, driver, maid,
         alt, alternate, alternative, backup, other""",
-    Term(Kind.NUMBER_LABEL): "رقم, no, number, num, raqam",
+    Term(Kind.NUMBER_LABEL): "رقم, no, number, num, raqam, ra8am",
     Term(Kind.REFERENCE_LABEL): """
         الرقم الآلي, رقم آلي, الآلي, الرقم الآلي للعنوان, الرقم المدني, رقم الطلب, طلب رقم,
         رقم الفاتورة, فاتورة رقم, قطاع, ص ب, الرمز البريدي, باسي, paci, civil id, order no,
@@ -28,8 +29,9 @@ CONVERSATION_TERMS = {
         من, استلام, الاستلام من, عنوان الاستلام, العنوان القديم, from, pickup, pick up,
         collect from, old address, min, mn""",
     Term(Kind.TO): """
-        إلى, ل, لي, حق, توصيل, تسليم, عنوان التوصيل, العنوان الجديد, to, deliver, delivery, drop,
+        إلى, ل, لي, حق, تسليم, عنوان التوصيل, العنوان الجديد, to, deliver, drop,
         drop off, dropoff, new address, ila, lel, lil""",
+    Term(Kind.TO, "delivery"): "توصيل, والتوصيل, delivery",
     Term(Kind.IN): "في, ب, ساكن, ساكنة, in, at, fi, bil, bel",
     Term(Kind.AND): "و, and, w",
     Term(Kind.OR): "أو, ولا, or, wala, aw",
@@ -40,10 +42,11 @@ CONVERSATION_TERMS = {
         مشكور, مشكورة, مشكورين, يعطيك العافية, يعطيكم العافية, لو سمحت, لو سمحتي, لو سمحتوا, hi,
         hello, hey, hala, marhaba, good morning, good afternoon, good evening, thanks, thank you,
         thx, salam alaikum, salam alaykum, salam 3alaikum, salam 3alaykom, assalamu alaikum,
-        sabah al khair""",
+        sabah al khair, salam alikom, السلام وعليكم, من فضلك, من فضلكم""",
     Term(Kind.FILLER): """
         أنا, أبي, أبغى, ممكن, هذا, طلب, طلب جديد, وصلوه, وصله, وصلوا, دفع, بدفع, طريقة الدفع,
-        تمام, اوكي, معاك, معاكم, please, pls, plz, kindly, send, it, is, this, im, i am, my, the,
+        وصليه, حبيبتي, تمام, اوكي,
+        معاك, معاكم, please, pls, plz, kindly, send, it, is, this, im, i am, my, the,
         ok, order, new order, payment, pay, will pay, ana""",
     # Phrases that contain an area name or a label, but mean something else.
     Term(Kind.LITERAL): """
