@@ -1,0 +1,80 @@
+"""Locates the customer table in an uploaded file: its sheet, header row and data rows."""
+
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from functools import cached_property
+from itertools import islice
+
+from app.core.error_codes import FieldErrorCode
+from app.core.errors import InvalidFieldsError
+from app.schemas.fields import CONTROL_CHARACTERS
+from app.services.customer_import.cells import has_lost_arabic
+from app.services.customer_import.columns import ColumnLayout, find_column_layout
+from app.services.customer_import.csv_reader import read_csv_rows
+from app.services.customer_import.sheets import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_DATA_ROW_COUNT,
+    SheetRow,
+    build_file_error,
+)
+from app.services.customer_import.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
+
+
+@dataclass(frozen=True)
+class CustomerTable:
+    header: SheetRow
+    layout: ColumnLayout
+    rows: list[SheetRow]
+
+    @cached_property
+    def column_count(self) -> int:
+        """Exceeds the header's cell count when every data row ends with a separator."""
+        return max(len(self.header.cells), min(len(row.cells) for row in self.rows))
+
+    def is_misaligned(self, row: SheetRow) -> bool:
+        """Detect extra cells: an unquoted separator shifts later values into the wrong columns."""
+        extra_text = "".join(row.cells[len(self.header.cells) :]).strip()
+        return bool(extra_text) or len(row.cells) > self.column_count
+
+
+def read_customer_table(content: bytes) -> CustomerTable:
+    """Return the table of the first sheet that has a header row."""
+    searched_rows = []
+    for rows in read_sheets(content):
+        for row in islice(rows, HEADER_SEARCH_ROW_COUNT):
+            if layout := find_column_layout(row.cells):
+                return CustomerTable(row, layout, read_data_rows(rows, header=row))
+            searched_rows.append(row)
+    raise build_missing_header_error(searched_rows)
+
+
+def read_sheets(content: bytes) -> Iterable[Iterator[SheetRow]]:
+    if content.startswith(ZIP_SIGNATURE):
+        return read_xlsx_sheets(content)
+    return [read_csv_rows(content)]
+
+
+def read_data_rows(rows: Iterator[SheetRow], header: SheetRow) -> list[SheetRow]:
+    data_rows = list(islice(rows, MAX_DATA_ROW_COUNT + 1))
+    if len(data_rows) > MAX_DATA_ROW_COUNT:
+        raise build_file_error(
+            FieldErrorCode.TOO_MANY_ROWS, f"expected at most {MAX_DATA_ROW_COUNT} data rows"
+        )
+    # Concatenated lists repeat the header.
+    return [row for row in data_rows if row.cells != header.cells]
+
+
+def build_missing_header_error(searched_rows: Iterable[SheetRow]) -> InvalidFieldsError:
+    text = " ".join(cell for row in searched_rows for cell in row.cells)
+    if CONTROL_CHARACTERS.search(text):
+        return build_file_error(
+            FieldErrorCode.UNREADABLE_SPREADSHEET, "expected CSV or XLSX, found other binary data"
+        )
+    if has_lost_arabic(text):
+        return build_file_error(
+            FieldErrorCode.ARABIC_LOST, "the file's encoding replaced letters with question marks"
+        )
+    return build_file_error(
+        FieldErrorCode.MISSING_COLUMNS,
+        "expected a header row with name, phone, and either address or area, block and street",
+    )
