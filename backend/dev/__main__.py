@@ -6,6 +6,7 @@ import sys
 from contextlib import ExitStack, suppress
 
 import psycopg
+import structlog
 
 from dev.database import get_dev_database_url, open_scratch_database, prepare_database
 from dev.server import serve_with_stand_ins
@@ -30,6 +31,8 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
+    # A line per request would scroll Expo's QR code out of the terminal.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     with ExitStack() as stack, suppress(KeyboardInterrupt):
         try:
             if arguments.scratch:

@@ -6,10 +6,16 @@ import secrets
 from cryptography.fernet import Fernet
 
 from app.core.settings import BACKEND_DIRECTORY, ServerSettings
+from app.services.webhook_destinations import IpAddress, is_public_https
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 TEST_GATEWAY_PATH = "/test-gateway"
 SECRETS_PATH = BACKEND_DIRECTORY / "dev/.secrets.json"
+
+
+def is_public_or_loopback(scheme: str, address: IpAddress | None) -> bool:
+    """The webhook destination policy that also allows a receiver on this machine."""
+    return address is None or address.is_loopback or is_public_https(scheme, address)
 
 
 def generate_secrets() -> dict[str, str]:

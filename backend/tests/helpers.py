@@ -1,6 +1,11 @@
 """Request bodies and API steps that many tests share."""
 
 from collections import Counter
+from io import BytesIO
+
+from PIL import Image
+
+from app.database.table_base import TableBase
 
 PASSWORD = "correct horse"
 BUSINESS_BODY = {"name": "Saffron Bakery", "phone": "55550100", "type": "restaurant"}
@@ -20,6 +25,10 @@ ORDER_BODY = {
     "size": "medium",
     "vehicle": "car",
     **ADDRESS_BODY,
+}
+WEBHOOK_BODY = {
+    "url": "https://shop.example.com/tarish",
+    "events": ["order.broadcast", "order.accepted", "order.picked_up"],
 }
 COURIER_STATUSES = ["accepted", "picked_up", "in_transit", "delivered"]
 
@@ -65,3 +74,16 @@ def get_token(client):
 
 def count_status_codes(responses):
     return Counter(response.status_code for response in responses)
+
+
+def encode_image(image_format, size=(8, 8), **options):
+    output = BytesIO()
+    Image.new("L", size).save(output, image_format, **options)
+    return output.getvalue()
+
+
+async def dump_tables(engine):
+    """Return every stored value as one string."""
+    async with engine.connect() as connection:
+        tables = TableBase.metadata.sorted_tables
+        return str([(await connection.execute(table.select())).all() for table in tables])

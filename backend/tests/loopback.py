@@ -14,10 +14,10 @@ RECEIVE_TIMEOUT_SECONDS = 10
 
 
 @asynccontextmanager
-async def serve_on_loopback(app):
+async def serve_on_loopback(app, lifespan="on"):
     """Run an ASGI app on uvicorn and yield its host:port."""
     with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+        server = uvicorn.Server(uvicorn.Config(app, lifespan=lifespan, log_config=None))
         server_task = asyncio.create_task(server.serve([listener]))
         try:
             yield f"{LOOPBACK_ADDRESS}:{listener.getsockname()[1]}"

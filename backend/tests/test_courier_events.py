@@ -17,6 +17,7 @@ async def test_offer_has_no_personal_details(company_client, order):
             "id": order["id"],
             "pickup_area": "jabriya",
             "drop_area": "salmiya",
+            "needs_car": True,
             "size": "medium",
             "vehicle": "car",
             "fee_kwd": "1.750",

@@ -5,9 +5,10 @@ from typing import Annotated
 
 from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPAuthorizationCredentials
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.api.security_schemes import ACCOUNT, COMPANY, MEMBER, MERCHANT, OWNER
 from app.core.errors import OwnerRequiredError
 from app.models.delivery_companies import DeliveryCompany
 from app.services.callers import (
@@ -16,6 +17,7 @@ from app.services.callers import (
     authenticate_account,
     authenticate_company,
     authenticate_member,
+    authenticate_merchant,
 )
 from app.services.context import ServerContext
 
@@ -35,7 +37,6 @@ async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
 
 # scope="function" commits before the response is sent, so a failed commit is never a 200.
 Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
-Bearer = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 IdempotencyKey = Annotated[
     str | None,
     Header(
@@ -45,37 +46,74 @@ IdempotencyKey = Annotated[
     ),
 ]
 
+AccountBearer = Annotated[HTTPAuthorizationCredentials, Depends(ACCOUNT.scheme)]
+MemberBearer = Annotated[HTTPAuthorizationCredentials, Depends(MEMBER.scheme)]
+MerchantBearer = Annotated[HTTPAuthorizationCredentials, Depends(MERCHANT.scheme)]
+OwnerBearer = Annotated[HTTPAuthorizationCredentials, Depends(OWNER.scheme)]
+CompanyBearer = Annotated[HTTPAuthorizationCredentials, Depends(COMPANY.scheme)]
+
 
 async def require_account(
-    context: Context, session: Transaction, bearer: Bearer
+    context: Context, session: Transaction, bearer: AccountBearer
 ) -> SignedInAccount:
     return await authenticate_account(context, session, bearer.credentials)
 
 
-async def require_member(context: Context, session: Transaction, bearer: Bearer) -> BusinessActor:
+async def require_member(
+    context: Context, session: Transaction, bearer: MemberBearer
+) -> BusinessActor:
     return await authenticate_member(context, session, bearer.credentials)
 
 
-async def require_owner(context: Context, session: Transaction, bearer: Bearer) -> BusinessActor:
+async def require_merchant(
+    context: Context, session: Transaction, bearer: MerchantBearer
+) -> BusinessActor:
+    return await authenticate_merchant(context, session, bearer.credentials)
+
+
+async def require_owner(
+    context: Context, session: Transaction, bearer: OwnerBearer
+) -> BusinessActor:
     member = await authenticate_member(context, session, bearer.credentials)
     if not member.is_owner:
         raise OwnerRequiredError(f"member_id={member.id} has role=staff, expected owner")
     return member
 
 
-async def require_detached_owner(context: Context, bearer: Bearer) -> BusinessActor:
-    async with context.session_factory.begin() as session:
-        return await require_owner(context, session, bearer)
-
-
-async def require_company(session: Transaction, bearer: Bearer) -> DeliveryCompany:
+async def require_company(session: Transaction, bearer: CompanyBearer) -> DeliveryCompany:
     return await authenticate_company(session, bearer.credentials)
 
 
 AccountCaller = Annotated[SignedInAccount, Depends(require_account)]
 MemberCaller = Annotated[BusinessActor, Depends(require_member)]
+MerchantCaller = Annotated[BusinessActor, Depends(require_merchant)]
 OwnerCaller = Annotated[BusinessActor, Depends(require_owner)]
 CompanyCaller = Annotated[DeliveryCompany, Depends(require_company)]
-# A detached caller holds no database connection. It is for routes that wait on the network or
-# on password hashing; they take no Transaction, and their service opens short ones.
+
+
+# A detached caller is authenticated in a transaction of its own, so the route starts without a
+# database connection. It is for routes that wait on the network, a password hash or a file.
+async def require_detached_account(context: Context, bearer: AccountBearer) -> SignedInAccount:
+    async with context.session_factory.begin() as session:
+        return await require_account(context, session, bearer)
+
+
+async def require_detached_merchant(context: Context, bearer: MerchantBearer) -> BusinessActor:
+    async with context.session_factory.begin() as session:
+        return await require_merchant(context, session, bearer)
+
+
+async def require_detached_owner(context: Context, bearer: OwnerBearer) -> BusinessActor:
+    async with context.session_factory.begin() as session:
+        return await require_owner(context, session, bearer)
+
+
+async def require_detached_company(context: Context, bearer: CompanyBearer) -> DeliveryCompany:
+    async with context.session_factory.begin() as session:
+        return await require_company(session, bearer)
+
+
+DetachedAccountCaller = Annotated[SignedInAccount, Depends(require_detached_account)]
+DetachedMerchantCaller = Annotated[BusinessActor, Depends(require_detached_merchant)]
 DetachedOwnerCaller = Annotated[BusinessActor, Depends(require_detached_owner)]
+DetachedCompanyCaller = Annotated[DeliveryCompany, Depends(require_detached_company)]

@@ -12,25 +12,26 @@ from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from app.core.error_codes import ErrorCode
-from app.core.errors import CodedError
+from app.core.errors import CodedError, DatabaseUnavailableError
 from app.schemas.base import ErrorResponse
 from app.schemas.validation_errors import convert_validation_errors
 
 HTTP_ERROR_CODES: dict[int, ErrorCode] = {
     HTTPStatus.UNAUTHORIZED: ErrorCode.UNAUTHENTICATED,
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
 }
 
 logger = structlog.get_logger()
 
 
 def describe_errors(*error_types: type[CodedError]) -> dict[int | str, dict[str, object]]:
-    """Build a route's `responses` argument from the errors that it can raise."""
+    """Build a route's `responses` argument. The OpenAPI document expands `x-codes`."""
     codes_by_status = defaultdict(list)
     for error_type in error_types:
-        codes_by_status[error_type.status_code].append(f"`{error_type.code}`")
+        codes_by_status[error_type.status_code].append(error_type.code)
     return {
-        status_code: {"model": ErrorResponse, "description": ", ".join(codes)}
+        status_code: {"model": ErrorResponse, "x-codes": codes}
         for status_code, codes in codes_by_status.items()
     }
 
@@ -41,15 +42,19 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code, headers)
 
 
-async def handle_coded_error(_request: Request, error: CodedError) -> JSONResponse:
+def build_coded_response(error: CodedError) -> JSONResponse:
     body = ErrorResponse(
         code=error.code, message=str(error), fields=error.fields, details=error.details
     )
     return build_error_response(error.status_code, body, error.headers)
 
 
-async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-    return await handle_coded_error(request, convert_validation_errors(error.errors()))
+async def handle_coded_error(_request: Request, error: CodedError) -> JSONResponse:
+    return build_coded_response(error)
+
+
+async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    return build_coded_response(convert_validation_errors(error.errors()))
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
@@ -60,8 +65,7 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
 
 async def handle_database_error(_request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
     logger.error("database_unavailable", cause=type(error.__cause__ or error).__name__)
-    body = ErrorResponse(code=ErrorCode.DATABASE_UNAVAILABLE, message="the database is unavailable")
-    return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
+    return build_coded_response(DatabaseUnavailableError("the database is unavailable"))
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

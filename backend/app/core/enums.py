@@ -77,6 +77,30 @@ class TransactionState(StrEnum):
     FAILED = auto()
 
 
+class AttachmentKind(StrEnum):
+    PACKAGE_PHOTO = auto()
+    LABEL = auto()
+    PROOF_PHOTO = auto()
+
+
+class WebhookEvent(StrEnum):
+    BROADCAST = "order.broadcast"
+    ACCEPTED = "order.accepted"
+    PICKED_UP = "order.picked_up"
+    IN_TRANSIT = "order.in_transit"
+    DELIVERED = "order.delivered"
+    CANCELLED = "order.cancelled"
+    EXPIRED = "order.expired"
+
+
+class WebhookFailure(StrEnum):
+    ERROR_STATUS = auto()
+    TIMEOUT = auto()
+    HOST_NOT_FOUND = auto()
+    CONNECTION_FAILED = auto()
+    DESTINATION_BLOCKED = auto()
+
+
 class Language(StrEnum):
     EN = auto()
     AR = auto()

@@ -31,6 +31,16 @@ class CodedError(Exception):
         self.headers = headers or {}
 
 
+class MalformedRequestError(CodedError):
+    status_code = 400
+    code = ErrorCode.MALFORMED_REQUEST
+
+
+class RequestTooLargeError(CodedError):
+    status_code = 413
+    code = ErrorCode.REQUEST_TOO_LARGE
+
+
 class InvalidFieldsError(CodedError):
     status_code = 422
     code = ErrorCode.VALIDATION_FAILED
@@ -54,6 +64,11 @@ class BusinessRequiredError(CodedError):
 class OwnerRequiredError(CodedError):
     status_code = 403
     code = ErrorCode.OWNER_REQUIRED
+
+
+class CompanySuspendedError(CodedError):
+    status_code = 403
+    code = ErrorCode.COMPANY_SUSPENDED
 
 
 class RecordNotFoundError(CodedError):
@@ -103,6 +118,30 @@ class StatusSkippedError(StateConflictError):
     code = ErrorCode.STATUS_SKIPPED
 
 
+class OwnerNotRemovableError(StateConflictError):
+    code = ErrorCode.OWNER_NOT_REMOVABLE
+
+
+class ActiveOrdersError(StateConflictError):
+    code = ErrorCode.ACTIVE_ORDERS
+
+
+class TopUpPendingError(StateConflictError):
+    code = ErrorCode.TOP_UP_PENDING
+
+
+class BalanceUnconfirmedError(StateConflictError):
+    code = ErrorCode.BALANCE_UNCONFIRMED
+
+
+class WebhookLimitError(StateConflictError):
+    code = ErrorCode.WEBHOOK_LIMIT
+
+
+class DeliveryInProgressError(StateConflictError):
+    code = ErrorCode.DELIVERY_IN_PROGRESS
+
+
 class RateLimitedError(CodedError):
     status_code = 429
     code = ErrorCode.RATE_LIMITED
@@ -111,3 +150,13 @@ class RateLimitedError(CodedError):
 class PaymentsUnavailableError(CodedError):
     status_code = 503
     code = ErrorCode.PAYMENTS_UNAVAILABLE
+
+
+class EmailUnavailableError(CodedError):
+    status_code = 503
+    code = ErrorCode.EMAIL_UNAVAILABLE
+
+
+class DatabaseUnavailableError(CodedError):
+    status_code = 503
+    code = ErrorCode.DATABASE_UNAVAILABLE

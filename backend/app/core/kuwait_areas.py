@@ -66,3 +66,7 @@ def find_area(id_or_name: str) -> Area | None:
 
 def find_governorate(id_or_name: str) -> Governorate | None:
     return GOVERNORATES_BY_NAME_KEY.get(build_name_key(id_or_name))
+
+
+def list_area_ids(governorate_id: str) -> list[str]:
+    return [area.id for area in AREA_LIST.areas if area.governorate_id == governorate_id]

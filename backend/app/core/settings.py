@@ -32,6 +32,11 @@ class ServerSettings(DatabaseSettings):
     public_base_url: BaseUrl
     payment_gateway_url: BaseUrl | None = None
     payment_gateway_secret: SecretStr | None = None
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str | None = None
 
     @field_validator("encryption_key")
     @classmethod
@@ -40,7 +45,9 @@ class ServerSettings(DatabaseSettings):
         return key
 
     @model_validator(mode="after")
-    def check_payment_gateway(self) -> Self:
+    def check_paired_settings(self) -> Self:
         if (self.payment_gateway_url is None) != (self.payment_gateway_secret is None):
             raise ValueError("PAYMENT_GATEWAY_URL and PAYMENT_GATEWAY_SECRET must be set together")
+        if (self.smtp_host is None) != (self.smtp_sender is None):
+            raise ValueError("SMTP_HOST and SMTP_SENDER must be set together")
         return self

@@ -15,7 +15,13 @@ class Account(TableBase):
     id: Mapped[RandomPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
+    reset_code_hash: Mapped[str | None]
+    reset_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    def has_reset_code(self, code_hash: str, now: datetime) -> bool:
+        is_current = self.reset_expires_at is not None and now < self.reset_expires_at
+        return is_current and code_hash == self.reset_code_hash
 
 
 class SignInSession(TableBase):
@@ -28,3 +34,4 @@ class SignInSession(TableBase):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    installation_token: Mapped[str | None]

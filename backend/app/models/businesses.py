@@ -50,4 +50,6 @@ class Member(TableBase):
     email: Mapped[str] = mapped_column(index=True)
     role: Mapped[MemberRole]
     status: Mapped[MemberStatus]
+    invite_code_hash: Mapped[str | None]
+    invite_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -13,4 +13,5 @@ class DeliveryCompany(TableBase):
     id: Mapped[RandomPrimaryKey]
     name: Mapped[str] = mapped_column(unique=True)
     key_hash: Mapped[str] = mapped_column(unique=True)
+    is_suspended: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

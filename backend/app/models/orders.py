@@ -40,6 +40,9 @@ class Order(AddressColumns, TableBase):
             None, "business_id", "status_changed_at", postgresql_where=text("status = 'delivered'")
         ),
         Index(None, "expires_at", "id", postgresql_where=text("status = 'broadcast'")),
+        Index(None, "status_changed_at", postgresql_where=text("tab = 'active'")),
+        Index(None, "business_id", "created_at"),
+        Index(None, "business_id", "updated_at", "id"),
         Index(None, "company_id", "updated_at", "id"),
         create_search_index(),
     )
@@ -49,6 +52,10 @@ class Order(AddressColumns, TableBase):
     number: Mapped[int]
     external_reference: Mapped[str | None]
     search_text: Mapped[str]
+    # Null once the business is closed, which ends the link.
+    tracking_token: Mapped[str | None] = mapped_column(unique=True)
+    # Stored whole, so that the `tarish` command can build a webhook payload without settings.
+    tracking_url: Mapped[str]
 
     pickup_id: Mapped[UUID]
     pickup: Mapped[dict[str, object]] = mapped_column(JSONB)

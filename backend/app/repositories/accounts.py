@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, delete, select
+from sqlalchemy import Row, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,6 +42,16 @@ async def lock_account(session: AsyncSession, account_id: UUID) -> Account | Non
     )
 
 
+async def lock_account_by_email(session: AsyncSession, email: str) -> Account | None:
+    statement = select(Account).where(Account.email == email).with_for_update(key_share=True)
+    return await session.scalar(statement)
+
+
+async def delete_account_row(session: AsyncSession, account_id: UUID) -> None:
+    """The account's member row and sign-ins are deleted with it."""
+    await session.execute(delete(Account).where(Account.id == account_id))
+
+
 async def find_signed_in_account(
     session: AsyncSession, sign_in_id: UUID, now: datetime
 ) -> Row[UUID, str, UUID, UUID, MemberRole] | None:
@@ -52,6 +62,22 @@ async def find_signed_in_account(
 
 async def delete_sign_in(session: AsyncSession, sign_in_id: UUID) -> None:
     await session.execute(delete(SignInSession).where(SignInSession.id == sign_in_id))
+
+
+async def delete_other_sign_ins(
+    session: AsyncSession, account_id: UUID, kept_sign_in_id: UUID | None
+) -> None:
+    await session.execute(
+        delete(SignInSession).where(
+            SignInSession.account_id == account_id, SignInSession.id != kept_sign_in_id
+        )
+    )
+
+
+async def save_installation_token(session: AsyncSession, sign_in_id: UUID, token: str) -> None:
+    await session.execute(
+        update(SignInSession).where(SignInSession.id == sign_in_id).values(installation_token=token)
+    )
 
 
 async def delete_expired_sign_ins(session: AsyncSession, now: datetime) -> None:

@@ -1,5 +1,6 @@
 """Businesses, and the row lock that serializes the writes of each."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Row, bindparam, select
@@ -42,3 +43,12 @@ async def read_business(session: AsyncSession, business_id: UUID) -> Business:
 async def find_membership(session: AsyncSession, account_id: UUID) -> Row[Member, Business] | None:
     statement = select(Member, Business).join(Business).where(Member.account_id == account_id)
     return (await session.execute(statement)).one_or_none()
+
+
+async def search_businesses(session: AsyncSession, search: str) -> Sequence[Business]:
+    """Match a part of the name, or a member's whole email."""
+    member_business_ids = select(Member.business_id).where(Member.email == search.lower())
+    statement = select(Business).where(
+        Business.name.icontains(search, autoescape=True) | Business.id.in_(member_business_ids)
+    )
+    return (await session.scalars(statement.order_by(Business.name))).all()

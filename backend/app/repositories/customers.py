@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
 from app.database.text_search import match_search_text
 from app.models.customers import Customer
+from app.repositories.time_pages import read_time_page
 from app.schemas.base import Page
 from app.schemas.customers import CustomerQuery, CustomerResponse
-from app.schemas.pagination import TIME_CURSOR
 
 
 def select_customers(business_id: UUID) -> Select[Customer]:
@@ -19,20 +19,13 @@ async def read_customer_page(
     session: AsyncSession, business_id: UUID, query: CustomerQuery
 ) -> Page[CustomerResponse]:
     """Return the most recently used customers first."""
-    statement = (
-        select_customers(business_id)
-        .order_by(Customer.last_used_at.desc(), Customer.id.desc())
-        .limit(query.limit + 1)
-    )
+    columns = Customer.get_columns([*CustomerResponse.model_fields, "last_used_at"])
+    statement = select_customers(business_id).with_only_columns(*columns)
     if query.search:
         statement = statement.where(match_search_text(Customer.search_text, query.search))
-    if query.cursor:
-        last_key = TIME_CURSOR.decode_cursor(query.cursor)
-        statement = statement.where(tuple_(Customer.last_used_at, Customer.id) < last_key)
-    rows = (await session.scalars(statement)).all()
-    return Page[CustomerResponse].model_validate(
-        TIME_CURSOR.split_page(rows, query.limit, lambda row: (row.last_used_at, row.id))
-    )
+    sort_columns = (Customer.last_used_at, Customer.id)
+    page = await read_time_page(session, statement, sort_columns, query, is_descending=True)
+    return Page[CustomerResponse].model_validate(page)
 
 
 async def read_customer(session: AsyncSession, business_id: UUID, customer_id: UUID) -> Customer:

@@ -1,4 +1,4 @@
-"""An order with its timeline and courier position, from one statement and so one snapshot."""
+"""An order with its timeline, position and attachments, from one statement and so one snapshot."""
 
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
+from app.models.attachments import Attachment
 from app.models.events import CourierPosition, StatusEvent
 from app.models.orders import Order
 from app.schemas.orders import OrderDetail
@@ -16,10 +17,19 @@ SELECT_TIMELINE = select(
 SELECT_POSITION = select(func.row_to_json(CourierPosition.__table__.table_valued())).where(
     CourierPosition.order_id == Order.id
 )
+SELECT_ATTACHMENTS = select(
+    func.coalesce(
+        func.json_agg(
+            func.json_build_object("id", Attachment.id, "kind", Attachment.kind)
+        ).aggregate_order_by(Attachment.kind),
+        func.json_build_array(),
+    )
+).where(Attachment.business_id == Order.business_id, Attachment.order_id == Order.id)
 SELECT_ORDER_DETAIL = select(
     *Order.get_columns(OrderDetail.model_fields),
     SELECT_TIMELINE.label("events"),
     SELECT_POSITION.label("courier_position"),
+    SELECT_ATTACHMENTS.label("attachments"),
 ).where(Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id"))
 
 

@@ -11,6 +11,7 @@ from app.database.text_search import match_search_text, normalize_search_term
 from app.models.businesses import Business
 from app.models.orders import Order
 from app.repositories.orders import match_status
+from app.repositories.time_pages import read_time_page
 from app.schemas.base import Page
 from app.schemas.orders import DailyOrderSummary, OrderListItem, OrderQuery
 from app.schemas.pagination import MAX_INTEGER_COLUMN_VALUE, NUMBER_CURSOR
@@ -29,17 +30,19 @@ def match_order_search(search: str) -> ColumnElement[bool]:
 async def read_order_page(
     session: AsyncSession, business_id: UUID, query: OrderQuery
 ) -> Page[OrderListItem]:
-    """Return the newest orders first."""
-    statement = (
-        select(*LIST_ITEM_COLUMNS)
-        .where(Order.business_id == business_id)
-        .order_by(Order.number.desc())
-        .limit(query.limit + 1)
-    )
+    """Return the newest orders first, or with updated_since the earliest change first."""
+    statement = select(*LIST_ITEM_COLUMNS).where(Order.business_id == business_id)
     if query.tab:
         statement = statement.where(Order.tab == query.tab)
     if query.search:
         statement = statement.where(match_order_search(query.search))
+
+    if query.updated_since:
+        statement = statement.where(Order.updated_at >= query.updated_since)
+        page = await read_time_page(session, statement, (Order.updated_at, Order.id), query)
+        return Page[OrderListItem].model_validate(page)
+
+    statement = statement.order_by(Order.number.desc()).limit(query.limit + 1)
     if query.cursor:
         statement = statement.where(Order.number < NUMBER_CURSOR.decode_cursor(query.cursor))
     rows = (await session.execute(statement)).all()

@@ -46,12 +46,12 @@ async def find_order_by_idempotency_key(
     )
 
 
-async def has_active_order_at_pickup(
-    session: AsyncSession, business_id: UUID, pickup_id: UUID
+async def has_active_order(
+    session: AsyncSession, business_id: UUID, pickup_id: UUID | None = None
 ) -> bool:
-    condition = exists().where(
-        Order.business_id == business_id, Order.tab == OrderTab.ACTIVE, Order.pickup_id == pickup_id
-    )
+    condition = exists().where(Order.business_id == business_id, Order.tab == OrderTab.ACTIVE)
+    if pickup_id:
+        condition = condition.where(Order.pickup_id == pickup_id)
     return (await session.scalars(select(condition))).one()
 
 
@@ -61,5 +61,19 @@ async def read_overdue_order_ids(session: AsyncSession, now: datetime) -> Sequen
         select(Order.id)
         .where(match_status(OrderStatus.BROADCAST), Order.expires_at <= now)
         .order_by(Order.expires_at)
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def read_stale_orders(session: AsyncSession, changed_before: datetime) -> Sequence[Order]:
+    """Return the accepted, unfinished orders of all businesses whose status has not changed."""
+    statement = (
+        select(Order)
+        .where(
+            Order.tab == OrderTab.ACTIVE,
+            Order.company_id.is_not(None),
+            Order.status_changed_at < changed_before,
+        )
+        .order_by(Order.status_changed_at)
     )
     return (await session.scalars(statement)).all()

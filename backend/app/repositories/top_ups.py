@@ -29,6 +29,11 @@ async def read_top_up(
     return top_up
 
 
+async def has_pending_top_up(session: AsyncSession, business_id: UUID) -> bool:
+    statement = select_top_ups(business_id).filter_by(state=TransactionState.PENDING).limit(1)
+    return await session.scalar(statement) is not None
+
+
 async def find_top_up_by_idempotency_key(
     session: AsyncSession, business_id: UUID, idempotency_key: str
 ) -> WalletTransaction | None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Date, Row, cast, func, or_, select, tuple_
+from sqlalchemy import Date, Row, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.clock import KUWAIT_TIME_ZONE, TimeRange
@@ -13,8 +13,9 @@ from app.core.money import ZERO_KWD
 from app.models.businesses import Business
 from app.models.orders import Order
 from app.models.wallet import WALLET_VIEW, WalletTransaction
+from app.repositories.time_pages import read_time_page
 from app.schemas.base import Page
-from app.schemas.pagination import TIME_CURSOR, CursorQuery
+from app.schemas.pagination import CursorQuery
 from app.schemas.wallet import DailySpend, MonthlySpend, TransactionResponse
 
 
@@ -25,6 +26,13 @@ async def read_hold(session: AsyncSession, business_id: UUID, order_id: UUID) ->
         WalletTransaction.type == TransactionType.HOLD,
     )
     return (await session.scalars(statement)).one()
+
+
+async def has_refund(session: AsyncSession, business_id: UUID, order_id: UUID) -> bool:
+    statement = select(WalletTransaction.id).filter_by(
+        business_id=business_id, order_id=order_id, type=TransactionType.REFUND
+    )
+    return await session.scalar(statement) is not None
 
 
 async def read_transaction_page(
@@ -43,16 +51,10 @@ async def read_transaction_page(
             WalletTransaction.at >= period.start,
             WalletTransaction.at < period.end,
         )
-        .order_by(WalletTransaction.at.desc(), WalletTransaction.id.desc())
-        .limit(query.limit + 1)
     )
-    if query.cursor:
-        last_key = TIME_CURSOR.decode_cursor(query.cursor)
-        statement = statement.where(tuple_(WalletTransaction.at, WalletTransaction.id) < last_key)
-    rows = (await session.execute(statement)).all()
-    return Page[TransactionResponse].model_validate(
-        TIME_CURSOR.split_page(rows, query.limit, lambda row: (row.at, row.id))
-    )
+    sort_columns = (WalletTransaction.at, WalletTransaction.id)
+    page = await read_time_page(session, statement, sort_columns, query, is_descending=True)
+    return Page[TransactionResponse].model_validate(page)
 
 
 async def read_monthly_spend(

@@ -1,11 +1,13 @@
+import re
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from app.core.enums import MemberRole
+from app.core.text import convert_to_western_digits
 from app.schemas.base import RequestBody, ResponseBody
 from app.schemas.businesses import BusinessResponse
-from app.schemas.fields import Email, NewPassword, Password
+from app.schemas.fields import Email, KwdInput, Name, NewPassword, Password
 
 
 class SignUpInput(RequestBody):
@@ -16,6 +18,35 @@ class SignUpInput(RequestBody):
 class SignInInput(RequestBody):
     email: Email
     password: Password
+
+
+class EmailInput(RequestBody):
+    email: Email
+
+
+class CodeRedemptionInput(SignUpInput):
+    code: str = Field(max_length=40, description="The 8 digits from the email.")
+
+    @field_validator("code")
+    @classmethod
+    def extract_digits(cls, code: str) -> str:
+        return re.sub("[^0-9]", "", convert_to_western_digits(code))
+
+
+class PasswordChangeInput(RequestBody):
+    current_password: Password
+    new_password: NewPassword
+
+
+class AccountDeletionInput(RequestBody):
+    current_password: Password
+    forfeited_balance_kwd: KwdInput | None = Field(
+        default=None, description="An owner confirms a remaining balance by repeating it here."
+    )
+
+
+class PushRegistrationInput(RequestBody):
+    token: Name
 
 
 class Membership(ResponseBody):

@@ -16,7 +16,10 @@ class RequestBody(BaseModel):
 
 class ResponseBody(BaseModel):
     model_config = ConfigDict(
-        from_attributes=True, json_schema_serialization_defaults_required=True
+        from_attributes=True,
+        # Also where OpenAPI counts the model as input, as in a webhook's payload.
+        json_schema_mode_override="serialization",
+        json_schema_serialization_defaults_required=True,
     )
 
 
@@ -35,5 +38,5 @@ class ErrorResponse(ResponseBody):
     )
     details: dict[str, str] = Field(
         default={},
-        description="Values to recover with: `existing_id`, `current_status`, `expected_status`.",
+        description="Values to recover with, such as `existing_id` or `expected_status`.",
     )

@@ -5,9 +5,10 @@ from uuid import UUID
 from pydantic import Field
 
 from app.core.enums import CancelReason, OrderStatus, PackageSize, Vehicle
-from app.schemas.addresses import Address, OptionalPointInput
+from app.schemas.addresses import Address, GovernorateId, OptionalPointInput
 from app.schemas.base import RequestBody, ResponseBody
 from app.schemas.fields import Kwd, Latitude, Longitude, MobileNumber, OptionalName
+from app.schemas.pagination import CursorQuery
 from app.schemas.pickup_locations import PickupDetails
 
 
@@ -24,7 +25,14 @@ class Offer(DeliveryTerms):
 
     pickup_area: str
     drop_area: str
+    needs_car: bool = Field(description="True for vehicle `car`, and for a large package on `any`.")
     expires_at: datetime
+
+
+class OfferQuery(CursorQuery):
+    governorate: GovernorateId | None = Field(default=None, description="Of the pickup location.")
+    drop_governorate: GovernorateId | None = None
+    vehicle: Vehicle | None = Field(default=None, description="Lists what this vehicle may carry.")
 
 
 class AssignedOrder(DeliveryTerms, Address):
@@ -44,12 +52,15 @@ class AssignedOrder(DeliveryTerms, Address):
     updated_at: datetime
 
 
-class CourierEventInput(OptionalPointInput):
+class DriverInput(RequestBody):
+    driver_name: OptionalName = None
+    driver_phone: MobileNumber | None = None
+
+
+class CourierEventInput(OptionalPointInput, DriverInput):
     status: Literal[
         OrderStatus.ACCEPTED, OrderStatus.PICKED_UP, OrderStatus.IN_TRANSIT, OrderStatus.DELIVERED
     ]
-    driver_name: OptionalName = None
-    driver_phone: MobileNumber | None = None
 
 
 class CourierEventResult(ResponseBody):

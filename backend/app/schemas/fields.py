@@ -1,12 +1,19 @@
 """Field types that accept input as people type it and normalize it."""
 
 import re
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, WithJsonSchema
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BeforeValidator,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+)
 
 from app.core.error_codes import FieldErrorCode
 from app.core.errors import FieldValueError
@@ -50,6 +57,14 @@ def check_password_length(password: str) -> str:
     return password
 
 
+def convert_to_utc(timestamp: datetime) -> datetime:
+    """PostgreSQL refuses an offset beyond 15:59, which ISO 8601 allows."""
+    try:
+        return timestamp.astimezone(UTC)
+    except OverflowError as error:
+        raise FieldValueError(FieldErrorCode.INVALID, "expected a year from 1 to 9999") from error
+
+
 def parse_month(text: str) -> date:
     """Convert YYYY-MM to the first day of that month."""
     if not re.fullmatch(MONTH_PATTERN, text):
@@ -78,6 +93,7 @@ Kwd = Annotated[
 ]
 KwdInput = Annotated[Kwd, BeforeValidator(lambda value: parse_kwd(str(value)))]
 
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 Month = Annotated[
     date,
     BeforeValidator(parse_month),

@@ -5,7 +5,15 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from app.core.enums import CancelReason, OrderSource, OrderStatus, OrderTab, PackageSize, Vehicle
+from app.core.enums import (
+    AttachmentKind,
+    CancelReason,
+    OrderSource,
+    OrderStatus,
+    OrderTab,
+    PackageSize,
+    Vehicle,
+)
 from app.core.error_codes import FieldErrorCode
 from app.core.errors import FieldValueError
 from app.core.pricing import can_carry_size
@@ -20,6 +28,7 @@ from app.schemas.fields import (
     Name,
     OptionalName,
     OptionalNote,
+    Timestamp,
 )
 from app.schemas.pagination import CursorQuery
 from app.schemas.pickup_locations import PickupDetails
@@ -67,7 +76,14 @@ class OrderInput(AddressInput):
         return cod_kwd
 
 
-class OrderQuery(CursorQuery):
+class OrderChangeQuery(CursorQuery):
+    updated_since: Timestamp | None = Field(
+        default=None,
+        description="Lists the orders changed at or after this time, the earliest change first.",
+    )
+
+
+class OrderQuery(OrderChangeQuery):
     tab: OrderTab | None = None
     search: OptionalName = Field(
         default=None,
@@ -104,6 +120,7 @@ class OrderResponse(OrderListItem, Address):
     company_name: str | None
     driver_name: str | None
     driver_phone: str | None
+    tracking_url: str = Field(description="The page to share with the customer.")
     source: OrderSource
     created_by: UUID
     created_by_name: str | None
@@ -123,9 +140,15 @@ class PositionResponse(ResponseBody):
     at: datetime
 
 
+class AttachmentEntry(ResponseBody):
+    id: UUID
+    kind: AttachmentKind
+
+
 class OrderDetail(OrderResponse):
-    events: list[TimelineEntry] = Field(default=[], description="Oldest first.")
-    courier_position: PositionResponse | None = None
+    events: list[TimelineEntry] = Field(description="Oldest first.")
+    courier_position: PositionResponse | None = Field(description="In picked_up and in_transit.")
+    attachments: list[AttachmentEntry]
 
 
 class DailyOrderSummary(ResponseBody):

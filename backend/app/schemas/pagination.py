@@ -5,10 +5,11 @@ from collections.abc import Callable, Sequence
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic import BaseModel, Field, TypeAdapter
 
 from app.core.error_codes import FieldErrorCode
 from app.core.errors import InvalidFieldsError
+from app.schemas.fields import Timestamp
 
 MAX_INTEGER_COLUMN_VALUE = 2**31 - 1
 
@@ -49,4 +50,4 @@ class CursorCodec(Generic[KeyT]):
 NUMBER_CURSOR = CursorCodec[int](
     TypeAdapter(Annotated[int, Field(ge=0, le=MAX_INTEGER_COLUMN_VALUE)])
 )
-TIME_CURSOR = CursorCodec(TypeAdapter(tuple[AwareDatetime, UUID]))
+TIME_CURSOR = CursorCodec(TypeAdapter(tuple[Timestamp, UUID]))

@@ -1,22 +1,28 @@
 """Resolves a bearer token to its caller."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.credentials import compute_sha256
 from app.core.enums import MemberRole, OrderSource
-from app.core.errors import BusinessRequiredError, UnauthenticatedError
+from app.core.errors import BusinessRequiredError, CompanySuspendedError, UnauthenticatedError
 from app.models.delivery_companies import DeliveryCompany
 from app.repositories.accounts import find_signed_in_account
+from app.repositories.api_tokens import find_valid_token
 from app.repositories.delivery_companies import find_company_by_key_hash
+from app.services.api_tokens import API_TOKEN_PREFIX
 from app.services.context import ServerContext
+from app.services.rate_limits import RateLimit, count_attempt
+
+API_TOKEN_LIMIT = RateLimit("api_token", max_attempts=600, window=timedelta(minutes=1))
 
 
 @dataclass(frozen=True)
 class BusinessActor:
-    """Whoever acts for a business."""
+    """A member or an API token."""
 
     id: UUID
     business_id: UUID
@@ -56,8 +62,32 @@ async def authenticate_member(
     return account.member
 
 
+async def authenticate_merchant(
+    context: ServerContext, session: AsyncSession, token: str
+) -> BusinessActor:
+    if token.startswith(API_TOKEN_PREFIX):
+        return await authenticate_api_token(context, token)
+    return await authenticate_member(context, session, token)
+
+
+async def authenticate_api_token(context: ServerContext, token: str) -> BusinessActor:
+    """Uses its own transaction, before the request's starts, so that a failed request counts."""
+    now = context.clock()
+    async with context.session_factory.begin() as session:
+        record = await find_valid_token(session, compute_sha256(token))
+        if record is None:
+            raise UnauthenticatedError("the API token does not exist or was revoked")
+        if await count_attempt(session, API_TOKEN_LIMIT, str(record.id), now) == 1:
+            record.last_used_at = now
+    return BusinessActor(
+        record.id, record.business_id, record.name, OrderSource.API, is_owner=False
+    )
+
+
 async def authenticate_company(session: AsyncSession, key: str) -> DeliveryCompany:
     company = await find_company_by_key_hash(session, compute_sha256(key))
     if company is None:
         raise UnauthenticatedError("bearer token is not a delivery company's key")
+    if company.is_suspended:
+        raise CompanySuspendedError(f"company_id={company.id} is suspended")
     return company

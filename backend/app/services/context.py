@@ -11,7 +11,9 @@ from app.core.passwords import PasswordHasher
 from app.core.settings import ServerSettings
 from app.database.engine import SessionFactory, create_database_engine, create_session_factory
 from app.services.change_listener import ChangeListener
+from app.services.mailer import SmtpMailer
 from app.services.payment_gateway import PaymentGatewayClient
+from app.services.webhook_sender import WebhookSender
 
 
 @dataclass(frozen=True)
@@ -25,6 +27,8 @@ class ServerContext:
     token_codec: SessionTokenCodec
     change_listener: ChangeListener
     payment_gateway: PaymentGatewayClient
+    mailer: SmtpMailer
+    webhook_sender: WebhookSender
 
     @cached_property
     def session_factory(self) -> SessionFactory:
@@ -32,6 +36,7 @@ class ServerContext:
 
     async def close_connections(self) -> None:
         await self.payment_gateway.close_connections()
+        await self.webhook_sender.close_connections()
         await self.engine.dispose()
 
 
@@ -45,4 +50,6 @@ def create_server_context(settings: ServerSettings) -> ServerContext:
         token_codec=SessionTokenCodec(settings.jwt_secret.get_secret_value()),
         change_listener=ChangeListener(settings.database_url),
         payment_gateway=PaymentGatewayClient(settings),
+        mailer=SmtpMailer(settings),
+        webhook_sender=WebhookSender(),
     )

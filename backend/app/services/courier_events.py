@@ -5,14 +5,21 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import OrderStatus
+from app.core.enums import OrderStatus, OrderTab
 from app.core.errors import OrderEndedError, OrderTakenError, StatusSkippedError
 from app.models.delivery_companies import DeliveryCompany
 from app.models.events import CourierPosition
 from app.models.orders import Order
+from app.repositories.businesses import lock_business_of_order
+from app.repositories.company_orders import read_assigned_order
 from app.repositories.events import notify_business_change
 from app.repositories.orders import lock_order
-from app.schemas.delivery_companies import CourierEventInput, CourierEventResult, PositionInput
+from app.schemas.delivery_companies import (
+    CourierEventInput,
+    CourierEventResult,
+    DriverInput,
+    PositionInput,
+)
 from app.services.order_transitions import ABORTED_STATUSES, POSITION_STATUSES, transition_order
 
 DELIVERY_SEQUENCE = (
@@ -78,6 +85,25 @@ async def report_position(
     if order.status in POSITION_STATUSES:
         await save_position(session, order, position, now)
         await notify_business_change(session, business.id)
+
+
+async def change_driver(
+    session: AsyncSession,
+    company: DeliveryCompany,
+    order_id: UUID,
+    driver: DriverInput,
+    now: datetime,
+) -> Order:
+    await lock_business_of_order(session, order_id)
+    order = await read_assigned_order(session, company.id, order_id)
+    if order.tab is not OrderTab.ACTIVE:
+        raise OrderEndedError(
+            f"order_id={order_id} has status={order.status}",
+            details={"current_status": order.status},
+        )
+    order.assign_columns(driver.model_dump())
+    order.updated_at = now
+    return order
 
 
 def check_company_may_report(company: DeliveryCompany, order: Order, now: datetime) -> None:

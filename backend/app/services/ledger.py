@@ -55,6 +55,14 @@ async def credit_top_up(
     await notify_business_change(session, business.id)
 
 
+async def credit_refund(
+    session: AsyncSession, business: Business, order: Order, now: datetime
+) -> None:
+    session.add(build_order_transaction(order, TransactionType.REFUND, order.fee_kwd, now))
+    business.balance_kwd += order.fee_kwd
+    await notify_business_change(session, business.id)
+
+
 def build_order_transaction(
     order: Order, transaction_type: TransactionType, amount_kwd: Decimal, now: datetime
 ) -> WalletTransaction:

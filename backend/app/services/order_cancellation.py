@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import CancelReason, OrderStatus
-from app.core.errors import OrderNotCancellableError
+from app.core.enums import CancelReason, OrderStatus, OrderTab
+from app.core.errors import OrderEndedError, OrderNotCancellableError
+from app.models.orders import Order
 from app.repositories.businesses import lock_business
 from app.repositories.orders import lock_order, read_order
 from app.services.callers import BusinessActor
@@ -32,6 +33,19 @@ async def cancel_order_as_merchant(
     await transition_order(
         session, business, order, OrderStatus.CANCELLED, actor=f"merchant:{actor.id}", now=now
     )
+
+
+async def cancel_order_as_operator(
+    session: AsyncSession, order_id: UUID, reason: CancelReason, now: datetime
+) -> Order:
+    business, order = await lock_order(session, order_id)
+    if order.tab is not OrderTab.ACTIVE:
+        raise OrderEndedError(f"order_id={order_id} has already ended with status={order.status}")
+    order.cancel_reason = reason
+    await transition_order(
+        session, business, order, OrderStatus.CANCELLED, actor="operator", now=now
+    )
+    return order
 
 
 async def expire_order(session: AsyncSession, order_id: UUID, now: datetime) -> None:

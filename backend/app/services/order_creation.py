@@ -1,5 +1,6 @@
 """Creates an order, for the app and for storefronts alike."""
 
+import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -24,6 +25,8 @@ from app.services.customers import link_order_customer
 from app.services.order_transitions import transition_order
 
 BROADCAST_LIFETIME = timedelta(minutes=30)
+TRACKING_PATH = "/track"
+TRACKING_TOKEN_BYTE_COUNT = 16
 
 
 async def submit_order(
@@ -45,6 +48,7 @@ async def submit_order(
     now = context.clock()
     pickup = await resolve_pickup(session, business.id, body.pickup_id)
     customer_id = await link_order_customer(session, business.id, body, now)
+    tracking_token = secrets.token_hex(TRACKING_TOKEN_BYTE_COUNT)
     business.last_order_number += 1
     order = Order(
         **body.model_dump(exclude={"pickup_id", "customer_id", "save_customer", "cod_kwd"}),
@@ -54,6 +58,8 @@ async def submit_order(
         search_text=build_search_text(
             body.customer_name, body.customer_phone, body.external_reference
         ),
+        tracking_token=tracking_token,
+        tracking_url=f"{context.settings.public_base_url}{TRACKING_PATH}/{tracking_token}",
         pickup_id=pickup.id,
         pickup=PickupDetails.model_validate(pickup).model_dump(),
         customer_id=customer_id,

@@ -11,6 +11,7 @@ from app.models.orders import Order
 from app.repositories.courier_positions import delete_position
 from app.repositories.events import notify_business_change
 from app.services.ledger import charge_hold, open_hold, release_hold
+from app.services.webhook_outbox import enqueue_order_event
 
 POSITION_STATUSES = (OrderStatus.PICKED_UP, OrderStatus.IN_TRANSIT)
 ABORTED_STATUSES = (OrderStatus.CANCELLED, OrderStatus.EXPIRED)
@@ -26,8 +27,8 @@ async def transition_order(
     now: datetime,
     lat: float | None = None,
     lng: float | None = None,
-) -> StatusEvent:
-    """Write a status with its ledger change, event and notification, in the caller's transaction.
+) -> None:
+    """Write a status with its ledger change, event, webhooks and notification, all or none.
 
     The caller has locked `business`, has read `order` after that, and has checked that `status`
     may follow the current one. A new order passes through here too, into broadcast.
@@ -57,5 +58,5 @@ async def transition_order(
         actor=actor,
     )
     session.add_all([order, event])
+    await enqueue_order_event(session, order, event)
     await notify_business_change(session, business.id)
-    return event

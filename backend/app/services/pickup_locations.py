@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import PickupInUseError
 from app.models.pickup_locations import PickupLocation
 from app.repositories.businesses import lock_business
-from app.repositories.orders import has_active_order_at_pickup
+from app.repositories.orders import has_active_order
 from app.repositories.pickup_locations import (
     clear_default_pickup,
     find_default_pickup,
@@ -49,7 +49,7 @@ async def remove_pickup_location(
 ) -> None:
     await lock_business(session, business_id)
     location = await read_pickup_location(session, business_id, pickup_id)
-    if await has_active_order_at_pickup(session, business_id, pickup_id):
+    if await has_active_order(session, business_id, pickup_id):
         raise PickupInUseError(f"pickup_id={pickup_id} is used by an active order")
     location.deleted_at = now
     location.is_default = False

@@ -1,8 +1,10 @@
 """Attempt limits that hold across server processes."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from math import ceil
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.credentials import compute_sha256
 from app.core.errors import RateLimitedError
@@ -21,18 +23,20 @@ class RateLimit:
 
 
 async def enforce_rate_limit(context: ServerContext, limit: RateLimit, subject: str) -> None:
-    """Count one attempt by `subject`, in its own transaction so that a refused request counts.
-
-    Call this before the request's session has run a statement. A request that holds one pooled
-    connection while it waits for a second can exhaust the pool.
-    """
-    now = context.clock()
+    """Count an attempt in its own transaction, so that it also counts if the request fails."""
     async with context.session_factory.begin() as session:
-        attempt_count, resets_at = await increment_counter(
-            session, limit.build_key(subject), limit.window, now
-        )
+        await count_attempt(session, limit, subject, context.clock())
+
+
+async def count_attempt(
+    session: AsyncSession, limit: RateLimit, subject: str, now: datetime
+) -> int:
+    """Return the attempt's number within the window, or raise if it is over the limit."""
+    key = limit.build_key(subject)
+    attempt_count, resets_at = await increment_counter(session, key, limit.window, now)
     if attempt_count > limit.max_attempts:
         raise RateLimitedError(
             f"limit={limit.name} allows {limit.max_attempts} attempts per {limit.window}",
             headers={"Retry-After": str(ceil((resets_at - now).total_seconds()))},
         )
+    return attempt_count

@@ -40,6 +40,20 @@ strong { font-weight: 600; }
 .button { display: grid; place-items: center; min-height: 54px; border: 0; border-radius: 17px; background: var(--button-gradient); color: var(--on-primary); font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
 .hero { display: grid; justify-items: center; gap: 4px; padding: 16px 0 8px; text-align: center; }
 .hero svg { width: 88px; height: 88px; margin-bottom: 8px; padding: 24px; border-radius: 50%; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.language { padding: 9px 16px; border: 1px solid var(--border); border-radius: 99px; background: var(--surface); color: inherit; font-size: 15px; font-weight: 600; text-decoration: none; }
+.facts { display: grid; grid-template-columns: auto 1fr; gap: 12px; }
+.facts dt { white-space: nowrap; }
+.facts dd { font-weight: 600; text-align: end; }
+
+.timeline { padding-block: 10px; list-style: none; font-size: 15px; }
+.timeline li { --marker: var(--border-strong); position: relative; display: flex; align-items: center; gap: 12px; min-height: 36px; }
+.timeline li::before { content: ''; flex: none; width: 14px; height: 14px; border: 2px solid var(--marker); border-radius: 50%; }
+.timeline li + li::after { content: ''; position: absolute; top: -9px; inset-inline-start: 8px; width: 2px; height: 18px; background: var(--marker); }
+.timeline .reached { --marker: var(--primary); }
+.timeline .reached::before { background: var(--marker); }
+.timeline [aria-current] { font-weight: 600; }
+.timeline [aria-current]::before { box-shadow: 0 0 0 4px var(--primary-container); }
+.timeline time { margin-inline-start: auto; font-size: 13px; }
 
 .primary { color: var(--primary-text); background: var(--primary-container); }
 .success { color: var(--success-text); background: var(--success-container); }

@@ -15,6 +15,6 @@
       <strong class="brand">{{ 'طارش' if language == 'ar' else 'Tarish' }}</strong>
       {% block header_action %}{% endblock %}
     </header>
-    <main>{% block content %}{% endblock %}</main>
+    <main aria-live="polite">{% block content %}{% endblock %}</main>
   </body>
 </html>

@@ -11,16 +11,19 @@ from app.core.errors import (
     RecordNotFoundError,
     StatusSkippedError,
 )
-from app.repositories.delivery_companies import read_offer_page
+from app.repositories.company_orders import read_assigned_order_page, read_offer_page
 from app.schemas.base import Page
 from app.schemas.delivery_companies import (
+    AssignedOrder,
     CourierEventInput,
     CourierEventResult,
+    DriverInput,
     Offer,
+    OfferQuery,
     PositionInput,
 )
-from app.schemas.pagination import CursorQuery
-from app.services.courier_events import apply_courier_event, report_position
+from app.schemas.orders import OrderChangeQuery
+from app.services.courier_events import apply_courier_event, change_driver, report_position
 
 ORDER_ERRORS = (RecordNotFoundError, OrderTakenError, OrderEndedError)
 
@@ -32,10 +35,18 @@ async def list_offers(
     context: Context,
     session: Transaction,
     _company: CompanyCaller,
-    query: Annotated[CursorQuery, Query()],
+    query: Annotated[OfferQuery, Query()],
 ) -> Page[Offer]:
     """Lists the broadcast orders of all businesses, those that expire soonest first."""
     return await read_offer_page(session, query, context.clock())
+
+
+@router.get("/orders")
+async def list_assigned_orders(
+    session: Transaction, company: CompanyCaller, query: Annotated[OrderChangeQuery, Query()]
+) -> Page[AssignedOrder]:
+    """Lists the orders that this company accepted. Poll it to learn of cancellations."""
+    return await read_assigned_order_page(session, company.id, query)
 
 
 @router.post(
@@ -64,3 +75,18 @@ async def update_position(
 ) -> None:
     """The position is kept only while the order is picked_up or in_transit."""
     await report_position(session, company, order_id, body, context.clock())
+
+
+@router.put(
+    "/orders/{order_id}/driver", responses=describe_errors(RecordNotFoundError, OrderEndedError)
+)
+async def update_driver(
+    context: Context,
+    session: Transaction,
+    company: CompanyCaller,
+    order_id: UUID,
+    body: DriverInput,
+) -> AssignedOrder:
+    """Replaces both fields. One that is left out is cleared."""
+    order = await change_driver(session, company, order_id, body, context.clock())
+    return AssignedOrder.model_validate(order)

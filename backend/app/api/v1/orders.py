@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from app.api.dependencies import Context, IdempotencyKey, MemberCaller, Transaction
+from app.api.dependencies import Context, IdempotencyKey, MemberCaller, MerchantCaller, Transaction
 from app.api.error_responses import describe_errors
 from app.core.clock import get_day_range, get_kuwait_date
 from app.core.errors import (
@@ -31,7 +31,7 @@ router = APIRouter(prefix="/orders")
 
 @router.get("")
 async def list_orders(
-    session: Transaction, actor: MemberCaller, query: Annotated[OrderQuery, Query()]
+    session: Transaction, actor: MerchantCaller, query: Annotated[OrderQuery, Query()]
 ) -> Page[OrderListItem]:
     """Lists the newest orders first."""
     return await read_order_page(session, actor.business_id, query)
@@ -50,7 +50,7 @@ async def list_orders(
 async def create_order(
     context: Context,
     session: Transaction,
-    actor: MemberCaller,
+    actor: MerchantCaller,
     body: OrderInput,
     idempotency_key: IdempotencyKey = None,
 ) -> OrderDetail:
@@ -68,7 +68,7 @@ async def summarize_orders(
 
 
 @router.get("/{order_id}", responses=describe_errors(RecordNotFoundError))
-async def get_order(session: Transaction, actor: MemberCaller, order_id: UUID) -> OrderDetail:
+async def get_order(session: Transaction, actor: MerchantCaller, order_id: UUID) -> OrderDetail:
     return await read_order_detail(session, actor.business_id, order_id)
 
 
@@ -76,7 +76,7 @@ async def get_order(session: Transaction, actor: MemberCaller, order_id: UUID) -
     "/{order_id}/cancel", responses=describe_errors(RecordNotFoundError, OrderNotCancellableError)
 )
 async def cancel_order(
-    context: Context, session: Transaction, actor: MemberCaller, order_id: UUID
+    context: Context, session: Transaction, actor: MerchantCaller, order_id: UUID
 ) -> OrderDetail:
     """Allowed in broadcast and accepted. Releases the hold."""
     await cancel_order_as_merchant(session, actor, order_id, context.clock())

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.api.dependencies import Context, MemberCaller, OwnerCaller, Transaction
+from app.api.dependencies import Context, MerchantCaller, OwnerCaller, Transaction
 from app.api.error_responses import describe_errors
 from app.core.errors import PickupInUseError, RecordNotFoundError
 from app.repositories.pickup_locations import read_pickup_locations
@@ -19,7 +19,7 @@ router = APIRouter(prefix="/pickup-locations")
 
 @router.get("")
 async def list_pickup_locations(
-    session: Transaction, actor: MemberCaller
+    session: Transaction, actor: MerchantCaller
 ) -> Page[PickupLocationResponse]:
     """Lists all locations in one page, the default first."""
     locations = await read_pickup_locations(session, actor.business_id)

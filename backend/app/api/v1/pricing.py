@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.api.dependencies import MemberCaller
+from app.api.dependencies import MerchantCaller
 from app.core.enums import PackageSize, Vehicle
 from app.core.pricing import SIZE_SURCHARGES_KWD, calculate_fee, can_carry_size
 from app.schemas.base import Page
@@ -10,7 +10,7 @@ router = APIRouter(prefix="/pricing")
 
 
 @router.get("")
-async def list_fees(_actor: MemberCaller) -> Page[FeeQuote]:
+async def list_fees(_actor: MerchantCaller) -> Page[FeeQuote]:
     """Lists every allowed combination of vehicle and size."""
     quotes = [
         FeeQuote(

@@ -1,4 +1,4 @@
-"""Create accounts, orders and the ledger"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -17,6 +17,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("reset_code_hash", sa.Text(), nullable=True),
+        sa.Column("reset_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("accounts_pkey")),
         sa.UniqueConstraint("email", name=op.f("accounts_email_key")),
@@ -56,6 +58,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("delivery_companies_pkey")),
         sa.UniqueConstraint("key_hash", name=op.f("delivery_companies_key_hash_key")),
@@ -67,6 +70,25 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("rate_limit_counters_pkey")),
+    )
+    op.create_table(
+        "api_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("api_tokens_business_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("api_tokens_pkey")),
+        sa.UniqueConstraint("hash", name=op.f("api_tokens_hash_key")),
+    )
+    op.create_index(
+        op.f("api_tokens_business_id_index"), "api_tokens", ["business_id"], unique=False
     )
     op.create_table(
         "customers",
@@ -137,6 +159,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("invite_code_hash", sa.Text(), nullable=True),
+        sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(status = 'active') = (account_id IS NOT NULL)", name=op.f("members_account_check")
@@ -192,6 +216,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("installation_token", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["accounts.id"],
@@ -207,12 +232,29 @@ def upgrade() -> None:
         op.f("sign_in_sessions_expires_at_index"), "sign_in_sessions", ["expires_at"], unique=False
     )
     op.create_table(
+        "webhooks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("events", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("encrypted_secret", sa.LargeBinary(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("webhooks_business_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("webhooks_pkey")),
+        sa.UniqueConstraint("business_id", "id", name=op.f("webhooks_business_id_id_key")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("external_reference", sa.Text(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("tracking_token", sa.Text(), nullable=True),
+        sa.Column("tracking_url", sa.Text(), nullable=False),
         sa.Column("pickup_id", sa.Uuid(), nullable=False),
         sa.Column("pickup", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
@@ -353,6 +395,13 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("business_id", "number", name=op.f("orders_business_id_number_key")),
         sa.UniqueConstraint("id", "business_id", name=op.f("orders_id_business_id_key")),
+        sa.UniqueConstraint("tracking_token", name=op.f("orders_tracking_token_key")),
+    )
+    op.create_index(
+        op.f("orders_business_id_created_at_index"),
+        "orders",
+        ["business_id", "created_at"],
+        unique=False,
     )
     op.create_index(
         op.f("orders_business_id_search_text_index"),
@@ -376,6 +425,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("orders_business_id_updated_at_id_index"),
+        "orders",
+        ["business_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("orders_company_id_updated_at_id_index"),
         "orders",
         ["company_id", "updated_at", "id"],
@@ -388,6 +443,78 @@ def upgrade() -> None:
         ["expires_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'broadcast'"),
+    )
+    op.create_index(
+        op.f("orders_status_changed_at_index"),
+        "orders",
+        ["status_changed_at"],
+        unique=False,
+        postgresql_where=sa.text("tab = 'active'"),
+    )
+    op.create_table(
+        "webhook_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("webhook_id", sa.Uuid(), nullable=False),
+        sa.Column("event", sa.Text(), nullable=False),
+        sa.Column("order_number", sa.Integer(), nullable=True),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "webhook_id"],
+            ["webhooks.business_id", "webhooks.id"],
+            name=op.f("webhook_messages_business_id_webhook_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("webhook_messages_pkey")),
+        sa.UniqueConstraint("webhook_id", "id", name=op.f("webhook_messages_webhook_id_id_key")),
+    )
+    op.create_index(
+        op.f("webhook_messages_created_at_index"), "webhook_messages", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("webhook_messages_webhook_id_next_attempt_at_index"),
+        "webhook_messages",
+        ["webhook_id", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "package_photo",
+                "label",
+                "proof_photo",
+                name="attachmentkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id", "business_id"],
+            ["orders.id", "orders.business_id"],
+            name=op.f("attachments_order_id_business_id_fkey"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("attachments_pkey")),
+        sa.UniqueConstraint(
+            "business_id",
+            "order_id",
+            "kind",
+            name=op.f("attachments_business_id_order_id_kind_key"),
+        ),
     )
     op.create_table(
         "courier_positions",
@@ -524,6 +651,46 @@ def upgrade() -> None:
         ["order_id"],
         unique=True,
         postgresql_where=sa.text("type IN ('charge', 'release')"),
+    )
+    op.create_table(
+        "webhook_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("webhook_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=True),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "error_status",
+                "timeout",
+                "host_not_found",
+                "connection_failed",
+                "destination_blocked",
+                name="webhookfailure",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["webhook_id", "message_id"],
+            ["webhook_messages.webhook_id", "webhook_messages.id"],
+            name=op.f("webhook_deliveries_webhook_id_message_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("webhook_deliveries_pkey")),
+        sa.UniqueConstraint(
+            "message_id", "attempt", name=op.f("webhook_deliveries_message_id_attempt_key")
+        ),
+    )
+    op.create_index(
+        op.f("webhook_deliveries_webhook_id_at_id_index"),
+        "webhook_deliveries",
+        ["webhook_id", "at", "id"],
+        unique=False,
     )
     op.execute(
         """
