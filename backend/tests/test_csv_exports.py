@@ -131,6 +131,21 @@ async def test_rows_with_equal_times_appear_once_across_batches(
     assert sorted(await get_column(owner_client, path, "Order number")) == expected_numbers
 
 
+async def test_hold_charged_during_the_download_appears_once(
+    context, clock, business_id, company_client, order
+):
+    month = get_month_range(context.clock())
+    stream = csv_exports.stream_csv(
+        context, csv_exports.STATEMENT_EXPORT, business_id, month, enums.Language.EN
+    )
+    _header, _first_batch = await anext(stream), await anext(stream)
+    clock.advance_time(minutes=1)
+
+    await advance_order(company_client, order, "delivered")
+
+    assert b"".join([chunk async for chunk in stream]) == b""
+
+
 async def test_suspended_download_holds_no_connection(context, business_id, order):
     month = get_month_range(context.clock())
     stream = csv_exports.stream_csv(

@@ -34,7 +34,7 @@ from app.services.context import ServerContext
 # Where the regional list separator is a semicolon, Excel also starts a cell after each one.
 FORMULA_START = re.compile(r'(^|;)(?=[ "]*[=+\-@＝＋－＠])')
 
-RecordT = TypeVar("RecordT")
+RecordT = TypeVar("RecordT", bound=Order | WalletTransaction)
 
 
 @dataclass(frozen=True)
@@ -166,9 +166,15 @@ async def stream_csv(
     # Without the byte order mark, Excel decodes the file with the system's code page.
     yield codecs.BOM_UTF8 + encode_rows([export.columns.keys()], language)
     last_record = None
+    # A hold that is charged during the download gets a later time, and so is read again.
+    exported_ids: set[UUID] = set()
     # A disconnect cancels this generator. The shield lets the query end and its session close.
     while records := await asyncio.shield(read_next_batch(last_record)):
-        rows = ([get_value(record) for get_value in export.columns.values()] for record in records)
+        new_records = [record for record in records if record.id not in exported_ids]
+        exported_ids.update(record.id for record in new_records)
+        rows = (
+            [get_value(record) for get_value in export.columns.values()] for record in new_records
+        )
         yield encode_rows(rows, language)
         last_record = records[-1]
 

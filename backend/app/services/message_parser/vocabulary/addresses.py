@@ -6,7 +6,7 @@ from app.services.message_parser.tokens import Kind, Term
 
 # Every Latin spelling of قطعة, letter by letter: qit3a, ge63ah, 8a63a.
 ARABIZI_BLOCK_LABELS = ",".join(
-    map("".join, product("qg8", ("", "a", "e", "i"), "t6", ("3a", "3ah", "3h", "aa")))
+    map("".join, product("qg82", ("", "a", "e", "i"), "t6", ("3a", "3ah", "3h", "aa")))
 )
 
 # An ambiguous label takes a number but never a name: "بيت 5" is an address, "بيت أمي" is not.
@@ -28,10 +28,11 @@ ADDRESS_TERMS = {
         bait, bayt, beit""",
     Term(Kind.PART_LABEL, "building"): """
         مبنى, بناية, عمارة, building, bldg, bld, blg, bldng, bulding, buiding, binaya, bnaya,
-        3mara, 3imara, 3emara, 3amara""",
+        bilding, bineye, 3mara, 3imara, 3emara, 3amara""",
     Term(Kind.PART_LABEL, "building", rank=1, is_ambiguous=True): """
         قسيمة, شاليه, مزرعة, جاخور, plot, parcel, qaseema, qasima, gaseema, kasima, chalet, farm""",
-    Term(Kind.PART_LABEL, "floor"): "دور, طابق, د, ط, floor, flr, fl, level, dor, dour",
+    Term(Kind.PART_LABEL, "floor"): """
+        دور, طابق, د, ط, floor, flor, flr, fl, level, dor, dour, tabe2, tabeq""",
     Term(Kind.PART_LABEL, "apartment"): """
         شقة, مكتب, محل, وحدة, flat, apartment, appartment, apt, appt, office, shop, unit, suite,
         shaqa, shaqqa, shiqqa, shaga, shagga, shiga, shigga, sheqa, shega, sha8a, shi8a""",

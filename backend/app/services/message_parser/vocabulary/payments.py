@@ -26,7 +26,8 @@ PAYMENT_TERMS = {
         لم يتم الدفع, ما دفعت, ما دفع, cash, kash, cod, c o d, cash on delivery, on delivery,
         collect, to collect, not paid, unpaid""",
     Term(Kind.AMOUNT_LABEL, rank=TOTAL_RANK): """
-        مبلغ, مطلوب, مجموع, إجمالي, حساب, توتال, total, amount, amt, bill, due, 💵, 💰""",
+        مبلغ, مطلوب, مجموع, إجمالي, حساب, توتال, عليه, عليها, total, amount, amt, bill,
+        due, 💵, 💰""",
     Term(Kind.AMOUNT_LABEL, rank=PRICE_RANK): "سعر, قيمة, قيمة الطلب, price, subtotal",
     Term(Kind.AMOUNT_LABEL, rank=EXCLUDED_RANK): """
         رسوم التوصيل, سعر التوصيل, خردة, فكة, صرف, خصم, عربون, delivery fee, delivery charge,
