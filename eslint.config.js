@@ -47,7 +47,7 @@ module.exports = defineConfig([
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*'],
+    ignores: ['**/*.test.*', '**/*.test-support.*'],
     plugins: { i18next },
     rules: {
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],

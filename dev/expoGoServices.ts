@@ -1,8 +1,14 @@
 import Constants from 'expo-constants';
 import { nativeAccessTokenStorage } from '@/services/accessTokenStorage';
+import { createNativeAlertSound } from '@/services/alertSound';
 import { nativeLayoutDirection } from '@/services/layoutDirection';
 import { nativePaymentBrowser } from '@/services/paymentBrowser';
 import type { Services } from '@/services/services';
+import { nativeSharing } from '@/services/sharing';
+import { createNativeUploadPart } from '@/services/uploadParts';
+import { fakeMap } from './fakeMap/fakeMap';
+import { fakePrinter } from './fakePrinter';
+import { fakePush } from './fakePush';
 
 export const DEV_API_PORT = 8000;
 
@@ -15,5 +21,11 @@ export function createExpoGoServices(): Services {
     accessTokenStorage: nativeAccessTokenStorage,
     layoutDirection: nativeLayoutDirection,
     paymentBrowser: nativePaymentBrowser,
+    alertSound: createNativeAlertSound(),
+    sharing: nativeSharing,
+    createUploadPart: createNativeUploadPart,
+    push: fakePush,
+    printer: fakePrinter,
+    map: fakeMap,
   };
 }

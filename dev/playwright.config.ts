@@ -46,6 +46,7 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
+    permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },

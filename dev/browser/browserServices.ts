@@ -1,8 +1,16 @@
+import { setStringAsync } from 'expo-clipboard';
+import { showSuccessToast } from '@/components/toasts';
+import { i18n } from '@/i18n/i18n';
+import type { AlertSound } from '@/services/alertSound';
 import type { LayoutDirection } from '@/services/layoutDirection';
 import type { PaymentBrowser } from '@/services/paymentBrowser';
 import type { Services } from '@/services/services';
+import type { Sharing } from '@/services/sharing';
 import { createExpoGoServices, DEV_API_PORT } from '../expoGoServices';
 import { fakeAccessTokenStorage } from '../fakeAccessTokenStorage';
+import { useFakeMap } from '../fakeMap/fakeMap';
+import { useFakePrinter } from '../fakePrinter';
+import { useFakePush } from '../fakePush';
 
 const POPUP_POLL_INTERVAL_MS = 200;
 
@@ -15,6 +23,29 @@ const fakePaymentBrowser: PaymentBrowser = {
     }
   },
 };
+
+const fakeSharing: Sharing = {
+  async shareText(message) {
+    await setStringAsync(message);
+    showSuccessToast(i18n.t('integrations.copied'));
+  },
+
+  async shareCsvFile(fileName, content) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+    link.download = fileName;
+    link.click();
+  },
+};
+
+/** A browser refuses to play audio until the user has interacted with the page. */
+function muteUntilInteraction(sound: AlertSound): AlertSound {
+  return {
+    async playSound() {
+      if (navigator.userActivation.hasBeenActive) await sound.playSound();
+    },
+  };
+}
 
 function createFakeLayoutDirection(): LayoutDirection {
   const browserDirection = navigator.language.startsWith('ar') ? 'rtl' : 'ltr';
@@ -31,12 +62,20 @@ function createFakeLayoutDirection(): LayoutDirection {
 
 /** Also replaces the services that Expo Go has and a browser lacks. */
 export function createBrowserServices(): Services {
+  // The end-to-end tests, and the browser's console, control the stand-ins through this.
+  Object.assign(window, {
+    standIns: { push: useFakePush, printer: useFakePrinter, map: useFakeMap },
+  });
+  const expoGoServices = createExpoGoServices();
   return {
-    ...createExpoGoServices(),
+    ...expoGoServices,
     // The API server itself serves an exported preview, for the end-to-end tests.
     apiUrl: __DEV__ ? `http://${location.hostname}:${DEV_API_PORT}` : location.origin,
     accessTokenStorage: fakeAccessTokenStorage,
     layoutDirection: createFakeLayoutDirection(),
     paymentBrowser: fakePaymentBrowser,
+    alertSound: muteUntilInteraction(expoGoServices.alertSound),
+    sharing: fakeSharing,
+    createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
   };
 }

@@ -1,3 +1,4 @@
+import { ORDER } from './support/ApiDriver';
 import { expect, test } from './support/fixtures';
 
 test('1. a new account sees the empty state', async ({ api, app }) => {
@@ -83,6 +84,23 @@ test('6. a large package on a bike cannot be sent', async ({ api, app }) => {
   await expect(app.getButton('Send order')).toBeDisabled();
 });
 
+test('7. an accepted event updates, notifies and sounds within 5 seconds', async ({
+  api,
+  app,
+  standIns,
+  openOrder,
+}) => {
+  const playedSound = standIns.waitForSound();
+
+  await api.advanceOrder(openOrder, 'accepted');
+
+  await expect(app.getByRole('listitem').nth(1)).toHaveText(/Accepted\d+:\d\d/, { timeout: 5_000 });
+  expect(await standIns.listNotifications()).toMatchObject([
+    { title: 'Order #1 was accepted', orderId: openOrder.id },
+  ]);
+  expect(await playedSound).toContain('order_alert');
+});
+
 test('8. delivery turns the hold into a charge', async ({ api, app, openOrder }) => {
   await api.advanceOrder(openOrder, 'in_transit');
   await app.tapButton('Back');
@@ -115,4 +133,54 @@ test('9. an accepted order can be cancelled, and a picked-up one cannot', async 
 
   await expect(app.getText('The driver has it')).toBeVisible();
   await expect(app.getButton('Cancel order')).toBeHidden();
+});
+
+test('10. a token sends orders until it is revoked', async ({ api, app, request }) => {
+  await api.createReadyBusiness();
+  await app.signIn(api.email);
+  await app.openMenuRow('Integrations');
+  await app.tapRow('New API token');
+  await app.fillFields({ 'Token name': 'Web shop' });
+  await app.tapButton('Create token');
+  const headers = {
+    Authorization: `Bearer ${await app.getText(/^tarish_sk_.{43}$/).textContent()}`,
+  };
+  const postOrder = () => request.post('/api/v1/orders', { headers, data: ORDER });
+  await app.tapButton('Done');
+  expect((await postOrder()).status()).toBe(201);
+
+  await app.tapButton('Revoke');
+  await app.tapButton('Revoke token');
+
+  await expect(app.getText('Revoked')).toBeVisible();
+  expect((await postOrder()).status()).toBe(401);
+});
+
+test('11. Arabic mirrors the layout and translates every label', async ({ api, app, page }) => {
+  await api.createBusiness();
+  await app.signIn(api.email);
+  await app.openMenuRow('Settings');
+
+  await app.selectOption('العربية');
+  await app.tapButton('Reload now');
+
+  await expect(app.getText('جهّز حسابك')).toBeVisible();
+  const firstTab = await app.getByRole('tab', 'الطلبات').boundingBox();
+  const lastTab = await app.getByRole('tab', 'المزيد').boundingBox();
+  expect(firstTab.x).toBeGreaterThan(lastTab.x);
+  expect(await page.locator('body').innerText()).not.toMatch(/[a-z]/i);
+});
+
+test('12. a printer that is off is not reachable, with Retry', async ({ api, app, standIns }) => {
+  await api.createReadyBusiness();
+  await api.createOrder();
+  await app.signIn(api.email);
+  await app.pairPrinter('58 mm');
+  await standIns.setState('printer', { fault: 'unreachable' });
+
+  await app.tapRow('Noura Al-Ali');
+  await app.tapButton('Print label');
+
+  await expect(app.getText('Printer not reachable')).toBeVisible();
+  await expect(app.getButton('Retry')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as baseTest } from '../e2e/support/fixtures';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const TRANSITION_DURATION_MS = 600;
 
 export const SEEDED_OWNER_EMAIL = 'owner@example.com';

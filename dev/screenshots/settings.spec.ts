@@ -15,3 +15,10 @@ test('the menu for staff', async ({ app, strings, captureScreen }) => {
   await app.tapTab(strings.settings.more);
   await captureScreen('settings-more-staff');
 });
+
+test('denied notifications', async ({ app, strings, standIns, captureScreen }) => {
+  await app.signIn(SEEDED_STAFF_EMAIL);
+  await standIns.setState('push', { permission: 'denied' });
+  await app.openMenuRow(strings.settings.title);
+  await captureScreen('settings-notifications-denied');
+});

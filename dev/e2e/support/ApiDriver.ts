@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { expect } from '@playwright/test';
 import { COMPANY_KEY } from '../../playwright.config';
+import { PHOTO_PATH } from './sampleInputs';
 
 export const PASSWORD = 'tarish-dev';
-export const ADDRESS = { area: 'salmiya', block: '10', street: '5', building: '12' };
+const ADDRESS = { area: 'salmiya', block: '10', street: '5', building: '12' };
+/** Its fee is 1.750. */
+export const ORDER = {
+  customer_name: 'Noura Al-Ali',
+  customer_phone: '55550142',
+  size: 'medium',
+  vehicle: 'car',
+  ...ADDRESS,
+};
 export const DRIVER = { driver_name: 'Yousef Hassan', driver_phone: '55550201' };
 const COURIER_STATUSES = ['accepted', 'picked_up', 'in_transit', 'delivered'];
 
@@ -48,6 +58,8 @@ export class ApiDriver {
       block: '2',
       street: '21',
       contact_phone: '55550100',
+      lat: 29.3545,
+      lng: 47.9552,
       ...fields,
     });
   }
@@ -66,16 +78,8 @@ export class ApiDriver {
     await this.request.post(checkout.payment_url, { form: { card: '4242 4242 4242 4242' } });
   }
 
-  /** By default a medium package by car, whose fee is 1.750. */
   createOrder(fields = {}) {
-    return this.sendRequest('POST', '/orders', {
-      customer_name: 'Noura Al-Ali',
-      customer_phone: '55550142',
-      size: 'medium',
-      vehicle: 'car',
-      ...ADDRESS,
-      ...fields,
-    });
+    return this.sendRequest('POST', '/orders', { ...ORDER, ...fields });
   }
 
   async listOrders() {
@@ -89,6 +93,36 @@ export class ApiDriver {
       data,
       COMPANY_KEY,
     );
+  }
+
+  uploadProofPhoto(order) {
+    return this.request.put(`/api/v1/delivery-company/orders/${order.id}/proof-photo`, {
+      headers: { Authorization: `Bearer ${COMPANY_KEY}` },
+      multipart: { file: createReadStream(PHOTO_PATH) },
+      failOnStatusCode: true,
+    });
+  }
+
+  async waitForEmail(recipient) {
+    const findEmail = async () => {
+      const emails = await (await this.request.get('/test-mailbox')).json();
+      return emails.findLast((email) => email.recipient === recipient);
+    };
+    await expect.poll(findEmail).toBeDefined();
+    return findEmail();
+  }
+
+  async waitForCode(recipient) {
+    return (await this.waitForEmail(recipient)).text.match(/\d{8}/)[0];
+  }
+
+  /** Returns the new member's email. */
+  async addStaff() {
+    const email = this.email.replace('owner', 'staff');
+    await this.sendRequest('POST', '/members', { email });
+    const code = await this.waitForCode(email);
+    await this.sendRequest('POST', '/auth/accept-invite', { email, code, password: PASSWORD });
+    return email;
   }
 
   async advanceOrder(order, lastStatus, fields = DRIVER) {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { ar } from '../../../mobile/src/i18n/ar';
 import { en } from '../../../mobile/src/i18n/en';
 import { PASSWORD } from './ApiDriver';
+import { PHOTO_PATH } from './sampleInputs';
 
 /** Uses the app as a person with a screen reader does: by role and label. */
 export class AppDriver {
@@ -95,6 +96,42 @@ export class AppDriver {
       [customers.mobile]: '55550177',
     });
     await this.fillAddress();
+  }
+
+  async pasteMessage(text) {
+    await this.page.evaluate((message) => navigator.clipboard.writeText(message), text);
+    await this.tapButton(this.strings.newOrder.paste);
+    await expect(this.getText(this.strings.newOrder.pasted)).toBeVisible();
+  }
+
+  async chooseFile(buttonName, file) {
+    const chooserEvent = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await chooserEvent).setFiles(file);
+  }
+
+  async attachPhoto() {
+    const { photos } = this.strings;
+    await this.tapButton(photos.add);
+    await this.chooseFile(photos.choose, PHOTO_PATH);
+    await expect(this.getButton(photos.change)).toBeVisible();
+  }
+
+  /** Starts and ends on the Orders tab. */
+  async pairPrinter(paperWidth, { isAutomatic = false } = {}) {
+    const { common, orders, printing } = this.strings;
+    await this.openMenuRow(printing.title);
+    await this.tapButton(printing.scan);
+    await this.tapRow('MTP-2');
+    await this.selectOption(paperWidth);
+    await this.getByRole('switch', printing.autoPrint).setChecked(isAutomatic);
+    await this.tapButton(common.back);
+    await this.tapTab(orders.title);
+  }
+
+  async waitForToastToHide() {
+    await this.getByRole('status').waitFor();
+    await this.getByRole('status').waitFor({ state: 'hidden' });
   }
 
   /** Continues from the open Top up sheet. */

@@ -44,6 +44,7 @@ export class FakeApi {
       account: this.account,
     }),
     'POST /auth/sign-out': () => null,
+    'POST /push-registrations': () => null,
     'GET /account': () => this.account,
     'GET /wallet': () => this.wallet,
     'GET /pricing': (query) => buildPage(FEE_QUOTES, query),

@@ -6,7 +6,15 @@ export class FakeWebSocket {
     FakeWebSocket.latest = this;
   }
 
-  send() {}
+  send(message) {
+    this.sentMessage = message;
+  }
+
+  /** Completes the handshake, and returns the client's first message. */
+  acceptSubscription() {
+    this.onopen();
+    return JSON.parse(this.sentMessage);
+  }
 
   close() {
     this.onclose?.();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   act,
   cleanupAsync,
@@ -13,20 +13,22 @@ import { useDeviceSettings } from '@/store/deviceSettings';
 import { SIGNED_OUT_STATE, useSignInState } from '@/store/signInState';
 import { App } from '../../../mobile/App';
 import { fakeAccessTokenStorage } from '../../fakeAccessTokenStorage';
+import { fakePush, useFakePush } from '../../fakePush';
 import { FakeApi } from './FakeApi';
 import { FakeWebSocket } from './FakeWebSocket';
 
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.WebSocket = FakeWebSocket;
-// Responses arrive over real HTTP, at times that no test step controls.
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 export const user = userEvent.setup();
 export let api: FakeApi;
 export let services;
 
 beforeEach(async () => {
+  // Responses arrive over real HTTP, between a test's steps, so act() cannot wrap every update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   useSignInState.setState(SIGNED_OUT_STATE);
+  useFakePush.setState(useFakePush.getInitialState());
   useDeviceSettings.setState(useDeviceSettings.getInitialState());
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
@@ -37,6 +39,9 @@ beforeEach(async () => {
     accessTokenStorage: fakeAccessTokenStorage,
     layoutDirection: { isRTL: false, reloadInDirection: jest.fn() },
     paymentBrowser: { openPaymentPage: jest.fn() },
+    push: { ...fakePush },
+    alertSound: { playSound: jest.fn() },
+    map: null,
   };
 });
 
@@ -56,9 +61,13 @@ export async function renderApp() {
   await screen.findAllByRole('heading');
 }
 
-export async function renderSignedInApp() {
+export async function storeSignIn() {
   await fakeAccessTokenStorage.writeToken('token');
   await useSignInState.setState({ account: api.account });
+}
+
+export async function renderSignedInApp() {
+  await storeSignIn();
   await renderApp();
 }
 

@@ -85,6 +85,8 @@ export function buildOrder(number: number, fields: Partial<api.OrderDetail>): ap
     created_by_name: 'owner@example.com',
     events: [{ sequence: 0, status: 'broadcast', at: CREATED_AT }],
     courier_position: null,
+    attachments: [],
+    tracking_url: 'https://api.example.com/track/token',
     ...fields,
   };
 }

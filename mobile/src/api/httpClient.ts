@@ -3,6 +3,7 @@ import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { convertAxiosError, RequestError } from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
 
 type HttpConfig = {
   apiUrl: string;
@@ -10,7 +11,7 @@ type HttpConfig = {
   onTokenRefused: () => void;
 };
 
-const axiosInstance = create({ timeout: REQUEST_TIMEOUT_MS });
+const axiosInstance = create();
 let httpConfig: HttpConfig | undefined;
 
 export function configureHttpClient(config: HttpConfig): void {
@@ -26,8 +27,10 @@ export async function sendRequest<Body>(request: AxiosRequestConfig): Promise<Bo
   const { apiUrl, getAccessToken, onTokenRefused } = httpConfig;
   const token = getAccessToken();
   const headers = { ...request.headers, Authorization: token && `Bearer ${token}` };
+  const timeout = request.data instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   try {
-    return (await axiosInstance.request<Body>({ ...request, baseURL: apiUrl, headers })).data;
+    const config = { ...request, baseURL: apiUrl, headers, timeout };
+    return (await axiosInstance.request<Body>(config)).data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const requestError = convertAxiosError(error);

@@ -30,6 +30,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
   if (!isVisible) return null;
   return (
     <View
+      role="status"
       style={SHADOWS.floating}
       className="mx-4 flex-row items-center gap-2.5 rounded-button bg-foreground px-4 py-3"
     >

@@ -4,3 +4,7 @@ export function readApiUrl(): string {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return apiUrl.replace(/\/$/, '');
 }
+
+export function readMapboxToken(): string | undefined {
+  return process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+}

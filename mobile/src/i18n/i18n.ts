@@ -30,12 +30,16 @@ export function getLanguage(): Language {
   return i18n.language === 'ar' ? 'ar' : 'en';
 }
 
+export function containsArabic(text: string): boolean {
+  return ARABIC_LETTER.test(text);
+}
+
 /**
  * Gives a value its own direction inside a sentence, so that a phone number stays left-to-right
  * in Arabic and an Arabic name does not reorder an English line. Applied to every interpolation.
  */
 export function isolateText(text: string): string {
-  const isMixed = getLanguage() === 'ar' || ARABIC_LETTER.test(text);
+  const isMixed = getLanguage() === 'ar' || containsArabic(text);
   return isMixed ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
 }
 

@@ -6,9 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
-import { useAccountRefresh } from '@/features/auth/useAccountRefresh';
-import { useLiveOrders } from '@/features/orders/useLiveOrders';
-import { TopUpSheetHost } from '@/features/wallet/TopUpSheet';
 import { CustomersScreen } from '@/screens/customers/CustomersScreen';
 import { OrdersScreen } from '@/screens/orders/OrdersScreen';
 import { MoreMenuScreen } from '@/screens/settings/MoreMenuScreen';
@@ -37,51 +34,45 @@ function buildTabOptions(
   };
 }
 
-/** Mounted for as long as a member is signed in, so it also runs what that whole time needs. */
 export function MemberTabs(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const palette = usePalette();
-  useAccountRefresh();
-  useLiveOrders();
   return (
-    <>
-      <Tabs.Navigator
-        screenOptions={{
-          headerShown: false,
-          tabBarInactiveTintColor: palette['foreground-muted'],
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-          tabBarAllowFontScaling: false,
-          tabBarLabelStyle: {
-            fontFamily: 'IBMPlexSansArabic_600SemiBold',
-            fontWeight: 'normal',
-            fontSize: 12,
-            lineHeight: 18,
-          },
-        }}
-      >
-        <Tabs.Screen
-          name="Orders"
-          component={OrdersScreen}
-          options={buildTabOptions(t('orders.title'), 'cube')}
-        />
-        <Tabs.Screen
-          name="Customers"
-          component={CustomersScreen}
-          options={buildTabOptions(t('customers.title'), 'people')}
-        />
-        <Tabs.Screen
-          name="Wallet"
-          component={WalletScreen}
-          options={buildTabOptions(t('wallet.title'), 'wallet')}
-        />
-        <Tabs.Screen
-          name="More"
-          component={MoreMenuScreen}
-          options={buildTabOptions(t('settings.more'), 'grid')}
-        />
-      </Tabs.Navigator>
-      <TopUpSheetHost />
-    </>
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette['foreground-muted'],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: 'IBMPlexSansArabic_600SemiBold',
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 18,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={buildTabOptions(t('orders.title'), 'cube')}
+      />
+      <Tabs.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={buildTabOptions(t('customers.title'), 'people')}
+      />
+      <Tabs.Screen
+        name="Wallet"
+        component={WalletScreen}
+        options={buildTabOptions(t('wallet.title'), 'wallet')}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreMenuScreen}
+        options={buildTabOptions(t('settings.more'), 'grid')}
+      />
+    </Tabs.Navigator>
   );
 }

@@ -1,8 +1,14 @@
-import { readApiUrl } from '@/config/buildSettings';
+import { readApiUrl, readMapboxToken } from '@/config/buildSettings';
 import { nativeAccessTokenStorage } from './accessTokenStorage';
+import { createNativeAlertSound } from './alertSound';
 import { nativeLayoutDirection } from './layoutDirection';
+import { createMapboxMap } from './map/mapboxMap';
 import { nativePaymentBrowser } from './paymentBrowser';
+import { createBlePrinter } from './printer/blePrinter';
+import { createNativePush } from './push/nativePush';
 import type { Services } from './services';
+import { nativeSharing } from './sharing';
+import { createNativeUploadPart } from './uploadParts';
 
 export function createNativeServices(): Services {
   return {
@@ -10,5 +16,11 @@ export function createNativeServices(): Services {
     accessTokenStorage: nativeAccessTokenStorage,
     layoutDirection: nativeLayoutDirection,
     paymentBrowser: nativePaymentBrowser,
+    push: createNativePush(),
+    alertSound: createNativeAlertSound(),
+    printer: createBlePrinter(),
+    map: createMapboxMap(readMapboxToken()),
+    sharing: nativeSharing,
+    createUploadPart: createNativeUploadPart,
   };
 }

@@ -1,7 +1,13 @@
 import { createContext, use } from 'react';
 import type { AccessTokenStorage } from './accessTokenStorage';
+import type { AlertSound } from './alertSound';
 import type { LayoutDirection } from './layoutDirection';
+import type { MapService } from './map/mapService';
 import type { PaymentBrowser } from './paymentBrowser';
+import type { PrinterService } from './printer/printerService';
+import type { PushService } from './push/pushService';
+import type { Sharing } from './sharing';
+import type { CreateUploadPart } from './uploadParts';
 
 /** What the app needs from its device and its deployment. The entry point passes them in. */
 export type Services = {
@@ -9,6 +15,13 @@ export type Services = {
   accessTokenStorage: AccessTokenStorage;
   layoutDirection: LayoutDirection;
   paymentBrowser: PaymentBrowser;
+  push: PushService;
+  alertSound: AlertSound;
+  printer: PrinterService;
+  /** null when the build has no map token. */
+  map: MapService | null;
+  sharing: Sharing;
+  createUploadPart: CreateUploadPart;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,13 +3,19 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Language, PackageSize, Vehicle } from '@/api/generated';
+import type { Printer } from '@/services/printer/printerService';
 
-export type ThemeSetting = 'system' | 'light' | 'dark';
+export type LabelWidthMm = 58 | 80;
 
 type DeviceSettings = {
   /** null follows the phone's language, as the layout direction then does. */
   language: Language | null;
-  theme: ThemeSetting;
+  theme: 'system' | 'light' | 'dark';
+  isSoundOn: boolean;
+  installationToken: string | null;
+  printer: Printer | null;
+  labelWidthMm: LabelWidthMm;
+  isAutoPrintOn: boolean;
   lastSize: PackageSize;
   lastVehicle: Vehicle;
 };
@@ -17,6 +23,11 @@ type DeviceSettings = {
 const DEFAULT_SETTINGS: DeviceSettings = {
   language: null,
   theme: 'system',
+  isSoundOn: true,
+  installationToken: null,
+  printer: null,
+  labelWidthMm: 58,
+  isAutoPrintOn: false,
   lastSize: 'small',
   lastVehicle: 'any',
 };

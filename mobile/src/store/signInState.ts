@@ -9,6 +9,8 @@ type SignInState = {
   account: AccountResponse | null;
   /** The sequence number of the last status event that this phone has handled. */
   eventCursor: number;
+  /** The newest status event that the Activity screen has shown. */
+  lastReadSequence: number;
   /** Whether the server ended the last sign-in. */
   hasExpired: boolean;
 };
@@ -17,6 +19,7 @@ export const SIGNED_OUT_STATE: SignInState = {
   accessToken: null,
   account: null,
   eventCursor: 0,
+  lastReadSequence: 0,
   hasExpired: false,
 };
 
@@ -24,7 +27,11 @@ export const useSignInState = create<SignInState>()(
   persist(() => SIGNED_OUT_STATE, {
     name: 'sign-in',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ account, eventCursor }) => ({ account, eventCursor }),
+    partialize: ({ account, eventCursor, lastReadSequence }) => ({
+      account,
+      eventCursor,
+      lastReadSequence,
+    }),
     skipHydration: true,
   }),
 );

@@ -6,6 +6,8 @@ export type ColorName = keyof Palette;
 /** Each tone has a `-text` color and a `-container` color in the palette. */
 export type Tone = 'primary' | 'warning' | 'info' | 'accent' | 'success' | 'danger' | 'neutral';
 
+export const PRINT_COLORS = { ink: '#000000', paper: '#FFFFFF' };
+
 export function useIsDarkTheme(): boolean {
   return useColorScheme().colorScheme === 'dark';
 }

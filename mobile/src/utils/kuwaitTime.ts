@@ -1,4 +1,5 @@
 /** Dates in Kuwait time, formatted without Intl, whose output differs between phones. */
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -24,6 +25,10 @@ export function getKuwaitDay(timestamp: Timestamp = Date.now()): string {
 /** Returns YYYY-MM. */
 export function getCurrentMonth(): string {
   return getKuwaitDay().slice(0, 'YYYY-MM'.length);
+}
+
+export function shiftDay(day: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(day), dayCount), 'yyyy-MM-dd');
 }
 
 export function shiftMonth(month: string, monthCount: number): string {
@@ -60,6 +65,14 @@ export function formatTimestamp(timestamp: Timestamp): string {
   const day = getKuwaitDay(timestamp);
   const time = formatClockTime(timestamp);
   return day === getKuwaitDay() ? time : formatCalendarDay(day) + i18n.t('common.comma') + time;
+}
+
+/** Returns "2027-01-09 14:05", which reads the same in both languages. */
+export function formatNumericTimestamp(timestamp: Timestamp): string {
+  return shiftToKuwait(timestamp)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD HH:mm'.length)
+    .replace('T', ' ');
 }
 
 /** Formats the time since `timestamp`, such as "2 min ago". */

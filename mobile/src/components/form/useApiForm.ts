@@ -34,6 +34,10 @@ export type ApiForm<Values extends FieldValues, Body> = {
   submission: Submission;
 };
 
+function isFieldName<Values extends FieldValues, Body>(form: UseFormReturn<Values, unknown, Body>, name: string): name is FieldPath<Values> {
+  return name in form.getValues();
+}
+
 /** A form that is validated, sent to the API, and keeps its input when the request fails. */
 export function useApiForm<Values extends FieldValues, Body extends FieldValues, Result>({
   schema,
@@ -43,13 +47,22 @@ export function useApiForm<Values extends FieldValues, Body extends FieldValues,
 }: Options<Values, Body, Result>): ApiForm<Values, Body> {
   const form = useForm<Values, unknown, Body>({ resolver: zodResolver(schema), defaultValues });
 
-  function isFieldName(name: string): name is FieldPath<Values> {
-    return name in form.getValues();
-  }
+  // Before the first submit, react-hook-form does not recheck a field that a paste marked.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          if (name && isFieldName(form, name) && form.getFieldState(name).invalid) void form.trigger(name);
+        },
+      }),
+    [form],
+  );
+
 
   function showError(error: Error): void {
     const fields = error instanceof RequestError ? error.fields : {};
-    const names = Object.keys(fields).filter(isFieldName);
+    const names = Object.keys(fields).filter((name) => isFieldName(form, name));
     names.forEach((name, index) =>
       form.setError(name, { message: fields[name] }, { shouldFocus: index === 0 }),
     );

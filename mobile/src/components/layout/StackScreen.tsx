@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { mergeClasses } from '@/utils/mergeClasses';
 import { IconButton } from '../IconButton';
 import { OfflineBanner } from '../OfflineBanner';
 import { Text } from '../Text';
@@ -11,25 +12,48 @@ export type StackHeaderProps = {
   title: string;
   /** Shows a close button in place of the back arrow. */
   isModal?: boolean;
+  /** Lays the header over the content that follows it, such as a map. */
+  isFloating?: boolean;
   headerAction?: ReactNode;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
 };
 
-export function StackHeader({ title, isModal = false, headerAction }: StackHeaderProps): ReactNode {
+export function StackHeader({
+  title,
+  isModal = false,
+  isFloating = false,
+  headerAction,
+  onBack,
+}: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2.5" style={{ marginTop: insets.top }}>
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-2 px-4 py-2.5',
+        isFloating && 'absolute z-10 w-full',
+      )}
+      style={{ marginTop: insets.top }}
+    >
       <View className="min-w-touch flex-1 items-start">
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? t('common.close') : t('common.back')}
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
       </View>
-      <Text role="heading" variant="strong" className="shrink text-center">
-        {title}
-      </Text>
+      <View
+        className={mergeClasses(
+          'min-h-touch shrink justify-center',
+          isFloating && 'rounded-full border border-border bg-surface px-4',
+        )}
+      >
+        <Text role="heading" variant="strong" className="text-center">
+          {title}
+        </Text>
+      </View>
       <View className="min-w-touch flex-1 flex-row justify-end">{headerAction}</View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '@/components/form/TextField';
+import { PinField } from '@/features/map/PinField';
 import type { AddressValues } from './addressSchema';
 import { AddressSuggestions } from './AddressSuggestions';
 import { AreaField } from './AreaField';
@@ -55,6 +56,7 @@ export function AddressFields(): ReactNode {
         placeholder={t('common.optional')}
         multiline
       />
+      <PinField />
     </>
   );
 }

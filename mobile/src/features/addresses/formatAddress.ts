@@ -1,4 +1,5 @@
-import { i18n, joinParts } from '@/i18n/i18n';
+import type { Language } from '@/api/generated';
+import { getLanguage, i18n, joinParts } from '@/i18n/i18n';
 import type { Address } from './addressSchema';
 import { getAreaName } from './kuwaitAreas';
 
@@ -11,10 +12,14 @@ const SELF_DESCRIBING_VALUE =
 type PartName = (typeof PART_NAMES)[number];
 type AddressParts = Pick<Address, 'area'> & Partial<Pick<Address, PartName>>;
 
-function describePart(address: AddressParts, name: PartName): string | null | undefined {
+function describePart(
+  address: AddressParts,
+  name: PartName,
+  language: Language,
+): string | null | undefined {
   const value = address[name];
   if (!value || SELF_DESCRIBING_VALUE.test(value)) return value;
-  return i18n.t(`addresses.parts.${name}`, { value }).replace(' ', NO_BREAK_SPACE);
+  return i18n.t(`addresses.parts.${name}`, { value, lng: language }).replace(' ', NO_BREAK_SPACE);
 }
 
 /** Formats the parts that `address` has, such as "Salmiya, Block 10, Street 5". */
@@ -22,6 +27,16 @@ export function formatAddress(
   address: AddressParts,
   names: readonly PartName[] = PART_NAMES,
 ): string {
-  const parts = names.map((name) => describePart(address, name));
+  const parts = names.map((name) => describePart(address, name, getLanguage()));
   return joinParts([getAreaName(address.area), ...parts], i18n.t('common.comma'));
+}
+
+/** Formats only the named parts, in a language that may differ from the app's. */
+export function formatAddressLine(
+  address: AddressParts,
+  names: PartName[],
+  language: Language,
+): string {
+  const parts = names.map((name) => describePart(address, name, language));
+  return parts.filter(Boolean).join(i18n.t('common.comma', { lng: language }));
 }

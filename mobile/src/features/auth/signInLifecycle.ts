@@ -7,10 +7,12 @@ import { SIGNED_OUT_STATE, useSignInState } from '@/store/signInState';
 
 export async function beginSignIn(services: Services, response: SignInResponse): Promise<void> {
   await services.accessTokenStorage.writeToken(response.access_token);
+  const latestSequence = response.account.membership?.latest_sequence ?? 0;
   useSignInState.setState({
     accessToken: response.access_token,
     account: response.account,
-    eventCursor: response.account.membership?.latest_sequence ?? 0,
+    eventCursor: latestSequence,
+    lastReadSequence: latestSequence,
     hasExpired: false,
   });
 }
@@ -23,6 +25,7 @@ export async function endSignIn(services: Services, { hasExpired = false } = {})
   await Promise.all([
     services.accessTokenStorage.deleteToken(),
     persistOptions.persister.removeClient(),
+    services.push.dismissNotifications(),
   ]);
 }
 

@@ -6,7 +6,10 @@ import { formatAddress } from '@/features/addresses/formatAddress';
 import { joinParts } from '@/i18n/i18n';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
-type Props = { customer: CustomerResponse; onPress: () => void };
+type Props = {
+  customer: Pick<CustomerResponse, 'name' | 'phone' | 'area' | 'block'>;
+  onPress?: () => void;
+};
 
 export function CustomerRow({ customer, onPress }: Props): ReactNode {
   return (

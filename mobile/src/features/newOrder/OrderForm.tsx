@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FeeQuote, PickupLocationResponse } from '@/api/generated';
+import { Banner } from '@/components/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RowGroup } from '@/components/RowGroup';
 import { CustomerChooser } from './CustomerChooser';
 import { OrderFooter } from './OrderFooter';
 import type { OrderValues } from './orderSchema';
 import { PackageFields } from './PackageFields';
+import { PasteButton } from './PasteButton';
 import { PickupChoice } from './PickupChoice';
 import { RecipientFields } from './RecipientFields';
 import { RecipientSummary } from './RecipientSummary';
@@ -39,6 +41,7 @@ export function OrderForm({
     <FormScreen
       isModal
       title={t('newOrder.title')}
+      headerAction={<PasteButton onParsed={recipient.applyParsedOrder} />}
       form={form}
       submission={submission}
       footer={
@@ -50,6 +53,9 @@ export function OrderForm({
         />
       }
     >
+      {recipient.isPasted && (
+        <Banner tone="info" icon="clipboard-outline" message={t('newOrder.pasted')} />
+      )}
       <RowGroup>
         <PickupChoice locations={locations} />
         {recipient.view === 'summary' && (

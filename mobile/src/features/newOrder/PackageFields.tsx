@@ -9,6 +9,7 @@ import { OptionTiles } from '@/components/OptionTiles';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { findQuote } from '@/features/orders/feeQuotes';
 import { VEHICLE_ICONS } from '@/features/orders/orderStatus';
+import { PackagePhotoButton } from '@/features/photos/PackagePhotoButton';
 import { joinParts } from '@/i18n/i18n';
 import { convertToFils } from '@/utils/money';
 import type { OrderValues } from './orderSchema';
@@ -20,6 +21,10 @@ export function PackageFields({ quotes }: { quotes: FeeQuote[] }): ReactNode {
   const { value: vehicle, onChange: setVehicle } = useController({
     control,
     name: 'vehicle',
+  }).field;
+  const { value: photoUri, onChange: setPhotoUri } = useController({
+    control,
+    name: 'photoUri',
   }).field;
 
   const sizeOptions = Object.values(PackageSize).map((value) => {
@@ -44,6 +49,7 @@ export function PackageFields({ quotes }: { quotes: FeeQuote[] }): ReactNode {
         name="package_desc"
         label={t('newOrder.package')}
         placeholder={t('newOrder.packagePlaceholder')}
+        trailing={<PackagePhotoButton uri={photoUri} onChange={setPhotoUri} />}
       />
       <SegmentedControl
         label={t('newOrder.size')}

@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/TextField';
 import { PhoneField } from '@/components/form/typedFields';
 import { LinkButton } from '@/components/LinkButton';
 import { SectionTitle } from '@/components/SectionTitle';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { AddressFields } from '@/features/addresses/AddressFields';
@@ -35,30 +34,14 @@ function SaveCustomerSwitch(): ReactNode {
 /** `onSearch` is undefined when the business has no saved customer. */
 export function RecipientFields({ onSearch }: { onSearch?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { control, getValues } = useFormContext<OrderValues>();
-
-  function confirmSearch(showSearch: () => void): void {
-    const hasInput = getValues(['customer_name', 'customer_phone', 'street']).some(Boolean);
-    if (!hasInput) return showSearch();
-    requestConfirmation({
-      icon: 'people-outline',
-      title: t('newOrder.replaceCustomerTitle'),
-      message: t('newOrder.replaceCustomerMessage'),
-      confirmLabel: t('newOrder.replaceCustomer'),
-      cancelLabel: t('common.keepEditing'),
-      onConfirm: showSearch,
-    });
-  }
+  const { control } = useFormContext<OrderValues>();
 
   return (
     <>
       {onSearch && (
         <View className="-my-2 flex-row items-center justify-between">
           <SectionTitle title={t('newOrder.customer')} />
-          <LinkButton
-            label={t('newOrder.savedCustomers')}
-            onPress={() => confirmSearch(onSearch)}
-          />
+          <LinkButton label={t('newOrder.savedCustomers')} onPress={onSearch} />
         </View>
       )}
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">

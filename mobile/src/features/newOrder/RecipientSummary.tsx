@@ -15,7 +15,7 @@ export function RecipientSummary({ values, onEdit }: Props): ReactNode {
     <ListRow
       icon="location-outline"
       title={joinParts([values.customer_name, formatPhoneNumber(values.customer_phone)])}
-      subtitle={formatAddress(values)}
+      subtitle={joinParts([formatAddress(values), values.notes])}
       trailing={<LinkButton label={t('common.edit')} onPress={onEdit} />}
     />
   );

@@ -1,22 +1,31 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { createOrder, type OrderInput } from '@/api/generated';
+import { createOrder } from '@/api/generated';
 import { hasErrorCode } from '@/api/RequestError';
 import { useApiForm, type ApiForm } from '@/components/form/useApiForm';
 import { showErrorToast } from '@/components/toasts';
 import { refreshCustomers } from '@/features/customers/customerQueries';
 import { storeOrderDetail } from '@/features/orders/orderCache';
+import { uploadPackagePhoto } from '@/features/photos/photoUploads';
 import { refreshPickupLocations } from '@/features/pickups/pickupQueries';
+import { printOrderLabel } from '@/features/printing/printQueue';
 import { refreshWallet } from '@/features/wallet/walletQueries';
+import { useServices, type Services } from '@/services/services';
 import { useDeviceSettings } from '@/store/deviceSettings';
-import { orderSchema, type OrderValues } from './orderSchema';
+import { orderSchema, type OrderSubmission, type OrderValues } from './orderSchema';
 
 /** Returns the id of the order that `idempotencyKey` stands for. */
-async function sendOrder(body: OrderInput, idempotencyKey: string): Promise<string> {
+async function sendOrder(
+  services: Services,
+  { body, photoUri }: OrderSubmission,
+  idempotencyKey: string,
+): Promise<string> {
   try {
     const order = await createOrder(body, { 'Idempotency-Key': idempotencyKey });
     storeOrderDetail(order);
     useDeviceSettings.setState({ lastSize: order.size, lastVehicle: order.vehicle });
+    if (photoUri) void uploadPackagePhoto(services, order.id, photoUri);
+    if (useDeviceSettings.getState().isAutoPrintOn) printOrderLabel(order);
     return order.id;
   } catch (error) {
     // An earlier attempt succeeded without a response, and the form was edited since.
@@ -35,13 +44,14 @@ async function sendOrder(body: OrderInput, idempotencyKey: string): Promise<stri
 export function useOrderForm(
   defaultValues: OrderValues,
   onSent: (orderId: string) => void,
-): ApiForm<OrderValues, OrderInput> {
+): ApiForm<OrderValues, OrderSubmission> {
+  const services = useServices();
   // One key for the life of the form: however often it is submitted, it makes at most one order.
   const [idempotencyKey] = useState(randomUUID);
   return useApiForm({
     schema: orderSchema,
     defaultValues,
-    sendBody: (body) => sendOrder(body, idempotencyKey),
+    sendBody: (submission) => sendOrder(services, submission, idempotencyKey),
     onSuccess: onSent,
   });
 }

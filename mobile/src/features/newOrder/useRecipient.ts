@@ -1,35 +1,64 @@
 import { useState } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
-import type { CustomerResponse, OrderInput } from '@/api/generated';
+import { useTranslation } from 'react-i18next';
+import type { CustomerResponse, ParsedOrder } from '@/api/generated';
+import { requestConfirmation } from '@/components/sheet/confirmation';
 import { extractNationalNumber } from '@/utils/phoneNumbers';
-import { buildRecipientValues, type OrderValues, type RecipientValues } from './orderSchema';
+import {
+  buildCustomerValues,
+  buildRecipientValues,
+  recipientSchema,
+  type OrderSubmission,
+  type OrderValues,
+} from './orderSchema';
 
 /** How the recipient appears: as a customer search, as one row, or as input fields. */
-export type RecipientView = 'search' | 'summary' | 'fields';
+type RecipientView = 'search' | 'summary' | 'fields';
 
-export type Recipient = {
+type Recipient = {
   view: RecipientView;
+  isPasted: boolean;
   showFields: () => void;
   showSearch: () => void;
   selectCustomer: (customer: CustomerResponse) => void;
   enterNewCustomer: (nameOrPhone: string) => void;
+  applyParsedOrder: (parsedOrder: ParsedOrder) => void;
 };
 
-const REQUIRED_NAMES = ['customer_name', 'customer_phone', 'area', 'block', 'street'] as const;
+const RECIPIENT_NAMES = recipientSchema.keyof().options;
 
 export function useRecipient(
-  form: UseFormReturn<OrderValues, unknown, OrderInput>,
+  form: UseFormReturn<OrderValues, unknown, OrderSubmission>,
   initialView: RecipientView,
 ): Recipient {
+  const { t } = useTranslation();
   const [view, setView] = useState(initialView);
+  const [isPasted, setIsPasted] = useState(false);
   const { errors } = useFormState({ control: form.control });
 
   // An error must never be on a hidden field.
-  if (view !== 'fields' && REQUIRED_NAMES.some((name) => errors[name])) setView('fields');
+  if (view !== 'fields' && RECIPIENT_NAMES.some((name) => errors[name])) setView('fields');
 
-  function replaceRecipient(values: RecipientValues, nextView: RecipientView): void {
-    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+  function replaceValues(values: Partial<OrderValues>, nextView: RecipientView): void {
+    form.reset(
+      { ...form.getValues(), ...values },
+      { keepDefaultValues: true, keepFieldsRef: true },
+    );
     setView(nextView);
+    setIsPasted(false);
+  }
+
+  function confirmReplacement(onConfirm: () => void): void {
+    const hasInput = form.getValues(RECIPIENT_NAMES).some(Boolean);
+    if (!hasInput) return onConfirm();
+    requestConfirmation({
+      icon: 'people-outline',
+      title: t('newOrder.replaceCustomerTitle'),
+      message: t('newOrder.replaceCustomerMessage'),
+      confirmLabel: t('newOrder.replaceCustomer'),
+      cancelLabel: t('common.keepEditing'),
+      onConfirm,
+    });
   }
 
   function enterNewCustomer(nameOrPhone: string): void {
@@ -37,14 +66,28 @@ export function useRecipient(
     const typedValue = /^\d+$/.test(digits)
       ? { customer_phone: digits }
       : { customer_name: nameOrPhone };
-    replaceRecipient({ ...buildRecipientValues(), ...typedValue }, 'fields');
+    replaceValues({ ...buildCustomerValues(), ...typedValue }, 'fields');
+  }
+
+  function fillFromMessage(parsedOrder: ParsedOrder): void {
+    // An amount from an earlier message belongs to that message's customer.
+    const typedCod = isPasted ? '' : form.getValues('cod_kwd');
+    const values = {
+      ...buildRecipientValues(parsedOrder),
+      cod_kwd: parsedOrder.cod_kwd ?? typedCod,
+    };
+    replaceValues(values, parsedOrder.customer_id ? 'summary' : 'fields');
+    setIsPasted(true);
+    void form.trigger();
   }
 
   return {
     view,
+    isPasted,
     showFields: () => setView('fields'),
-    showSearch: () => replaceRecipient(buildRecipientValues(), 'search'),
-    selectCustomer: (customer) => replaceRecipient(buildRecipientValues(customer), 'summary'),
+    showSearch: () => confirmReplacement(() => replaceValues(buildCustomerValues(), 'search')),
+    selectCustomer: (customer) => replaceValues(buildCustomerValues(customer), 'summary'),
     enterNewCustomer,
+    applyParsedOrder: (parsedOrder) => confirmReplacement(() => fillFromMessage(parsedOrder)),
   };
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelOrder, type OrderDetail } from '@/api/generated';
-import { refreshQueries } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { requestConfirmation } from '@/components/sheet/confirmation';
 import { showSuccessToast } from '@/components/toasts';
-import { ORDER_KEYS } from '@/features/orders/orderQueries';
+import { refreshOrderDetail } from '@/features/orders/orderQueries';
 import { formatOrderNumber } from '@/features/orders/orderStatus';
 import { useAction } from '@/hooks/useAction';
 
@@ -14,9 +13,7 @@ export function CancelOrderButton({ order }: { order: OrderDetail }): ReactNode 
 
   const cancellation = useAction(async () => {
     // A refusal means that the status on screen is out of date, so it refreshes too.
-    await cancelOrder(order.id).finally(() =>
-      refreshQueries({ queryKey: [ORDER_KEYS.detail, order.id] }),
-    );
+    await cancelOrder(order.id).finally(() => refreshOrderDetail(order.id));
     showSuccessToast(t('orderDetail.holdReleased', { amount: order.fee_kwd }));
   });
 

@@ -8,8 +8,11 @@ import {
   type OrderListItem,
   type OrderTab,
 } from '@/api/generated';
-import { CURSOR_PAGINATION, SHORT_LIVED_QUERY } from '@/api/queryClient';
+import { CURSOR_PAGINATION, refreshQueries, SHORT_LIVED_QUERY } from '@/api/queryClient';
 import type { PagedQuery } from '@/components/PagedList';
+
+// A new driver or photo is no status change, so no event announces it.
+const DETAIL_POLL_INTERVAL_MS = 30_000;
 
 export const ORDER_KEYS = {
   tab: 'orderTab',
@@ -38,7 +41,15 @@ export function useOrderSearch(searchTerm: string): PagedQuery<OrderListItem> {
 }
 
 export function useOrderDetail(orderId: string): UseQueryResult<OrderDetail> {
-  return useQuery({ queryKey: [ORDER_KEYS.detail, orderId], queryFn: () => getOrder(orderId) });
+  return useQuery({
+    queryKey: [ORDER_KEYS.detail, orderId],
+    queryFn: () => getOrder(orderId),
+    refetchInterval: DETAIL_POLL_INTERVAL_MS,
+  });
+}
+
+export function refreshOrderDetail(orderId: string): Promise<void> {
+  return refreshQueries({ queryKey: [ORDER_KEYS.detail, orderId] });
 }
 
 export function useDailySummary(): UseQueryResult<DailyOrderSummary> {

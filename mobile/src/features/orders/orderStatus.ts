@@ -34,6 +34,10 @@ export function isCancellableStatus(status: OrderStatus): boolean {
   return status === 'broadcast' || status === 'accepted';
 }
 
+export function isWithCourier(status: OrderStatus): boolean {
+  return status === 'picked_up' || status === 'in_transit';
+}
+
 export function formatOrderNumber(number: number): string {
   return `#${number}`;
 }

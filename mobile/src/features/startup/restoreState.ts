@@ -1,4 +1,5 @@
 import { configureHttpClient } from '@/api/httpClient';
+import { startOrderAlerts } from '@/features/alerts/orderAlerts';
 import { endSignIn } from '@/features/auth/signInLifecycle';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -23,4 +24,5 @@ export async function restoreState(services: Services): Promise<void> {
     getAccessToken: () => useSignInState.getState().accessToken,
     onTokenRefused: () => void endSignIn(services, { hasExpired: true }),
   });
+  startOrderAlerts(services);
 }

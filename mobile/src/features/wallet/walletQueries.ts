@@ -1,8 +1,10 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  getCashReport,
   getMonthlySpend,
   getWallet,
   listTransactions,
+  type CashReport,
   type MonthlySpend,
   type TransactionResponse,
   type WalletResponse,
@@ -28,6 +30,13 @@ export function useTransactions(month: string): PagedQuery<TransactionResponse> 
     queryKey: [QUERY_KEY, 'transactions', month],
     queryFn: ({ pageParam }) => listTransactions({ month, cursor: pageParam }),
     ...CURSOR_PAGINATION,
+  });
+}
+
+export function useCashReport(period: string): UseQueryResult<CashReport> {
+  return useQuery({
+    queryKey: [QUERY_KEY, 'cash', period],
+    queryFn: () => getCashReport({ period }),
   });
 }
 

@@ -17,4 +17,7 @@ export const business = {
     owner: 'المالك',
     staff: 'موظف',
   },
+  edit: 'بيانات النشاط',
+  editSummary: 'الاسم والهاتف والنوع',
+  saved: 'تم حفظ بيانات النشاط',
 };

@@ -35,4 +35,9 @@ export const common = {
   crashTitle: 'حدث خطأ غير متوقع',
   crashMessage: 'طلباتك المرسلة ومحفظتك بأمان.',
   crashAction: 'العودة إلى البداية',
+  retry: 'إعادة المحاولة',
+  done: 'تم',
+  sending: 'جارٍ الإرسال…',
+  sendAgain: 'أرسل مجدداً',
+  openSettings: 'افتح الإعدادات',
 };

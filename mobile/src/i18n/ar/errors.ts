@@ -23,4 +23,13 @@ export const errors = {
   order_taken: 'قبلت شركة توصيل أخرى هذا الطلب.',
   order_ended: 'انتهى هذا الطلب.',
   status_skipped: 'لم يصل الطلب إلى هذه المرحلة بعد.',
+  request_too_large: 'الحجم أكبر من المسموح بإرساله.',
+  company_suspended: 'شركة التوصيل هذه موقوفة.',
+  owner_not_removable: 'لا يمكن إزالة المالك من الفريق.',
+  active_orders: 'لديك طلبات نشطة. انتظر انتهاءها أو ألغها أولاً.',
+  top_up_pending: 'توجد عملية شحن بانتظار الدفع، وتُحسم خلال 30 دقيقة.',
+  balance_unconfirmed: 'تغيّر رصيدك. حاول مرة أخرى لتأكيده.',
+  webhook_limit: 'الحد الأقصى 10 روابط ويب هوك. احذف واحداً أولاً.',
+  delivery_in_progress: 'جارٍ إرساله الآن. راجع السجل بعد لحظات.',
+  email_unavailable: 'تعذّر إرسال الرسالة. تأكد من البريد وحاول مرة أخرى.',
 } satisfies Record<RequestErrorCode, string>;

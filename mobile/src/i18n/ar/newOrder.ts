@@ -20,4 +20,7 @@ export const newOrder = {
   available: 'المتاح في المحفظة',
   shortfall: 'ينقصك {{amount}} د.ك',
   send: 'إرسال الطلب',
+  paste: 'لصق',
+  pasted: 'تمت التعبئة من الرسالة. راجعها قبل الإرسال.',
+  emptyClipboard: 'انسخ رسالة العميل أولاً، ثم اضغط «لصق».',
 };

@@ -45,4 +45,6 @@ export const orderDetail = {
   confirmCancel: 'نعم، ألغِ الطلب',
   keep: 'إبقاء الطلب',
   holdReleased: 'عاد {{amount}} د.ك إلى محفظتك',
+  share: 'مشاركة رابط التتبّع',
+  shareMessage: 'هلا {{customer}}، تابع طلبك من {{business}} على هذا الرابط:',
 };

@@ -38,4 +38,10 @@ export const time = {
   daysAgo_few: 'قبل {{count}} أيام',
   daysAgo_many: 'قبل {{count}} يوماً',
   daysAgo_other: 'قبل {{count}} يوم',
+  secondsAgo_zero: 'الآن',
+  secondsAgo_one: 'قبل ثانية',
+  secondsAgo_two: 'قبل ثانيتين',
+  secondsAgo_few: 'قبل {{count}} ثوانٍ',
+  secondsAgo_many: 'قبل {{count}} ثانية',
+  secondsAgo_other: 'قبل {{count}} ثانية',
 };

@@ -17,4 +17,7 @@ export const business = {
     owner: 'Owner',
     staff: 'Staff',
   },
+  edit: 'Business details',
+  editSummary: 'Name, phone and type',
+  saved: 'Business details saved',
 };

@@ -35,4 +35,9 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Your sent orders and your wallet are safe.',
   crashAction: 'Back to the start',
+  retry: 'Retry',
+  done: 'Done',
+  sending: 'Sending…',
+  sendAgain: 'Send again',
+  openSettings: 'Open settings',
 };

@@ -23,4 +23,13 @@ export const errors = {
   order_taken: 'Another delivery company took this order.',
   order_ended: 'This order has already ended.',
   status_skipped: 'This order isn’t at that step yet.',
+  request_too_large: 'This is too large to send.',
+  company_suspended: 'This delivery company is suspended.',
+  owner_not_removable: 'The owner can’t be removed from the team.',
+  active_orders: 'You have active orders. Wait for them to end, or cancel them first.',
+  top_up_pending: 'A top-up is still waiting for payment. It settles within 30 minutes.',
+  balance_unconfirmed: 'Your balance has changed. Try again to confirm it.',
+  webhook_limit: 'You can have up to 10 webhooks. Delete one first.',
+  delivery_in_progress: 'This is being sent right now. Check the log in a moment.',
+  email_unavailable: 'The email couldn’t be sent. Check the address and try again.',
 } satisfies Record<RequestErrorCode, string>;

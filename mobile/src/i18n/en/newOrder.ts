@@ -20,4 +20,7 @@ export const newOrder = {
   available: 'Available in wallet',
   shortfall: 'You need {{amount}} KWD more',
   send: 'Send order',
+  paste: 'Paste',
+  pasted: 'Filled from the message. Check it before you send.',
+  emptyClipboard: 'Copy your customer’s message first, then tap Paste.',
 };

@@ -46,4 +46,6 @@ export const orderDetail = {
   confirmCancel: 'Yes, cancel it',
   keep: 'Keep order',
   holdReleased: '{{amount}} KWD is back in your wallet',
+  share: 'Share tracking link',
+  shareMessage: 'Hello {{customer}}, follow your order from {{business}} here:',
 };

@@ -13,4 +13,6 @@ export const time = {
   hoursAgo_other: '{{count}} hours ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
+  secondsAgo_one: '{{count}} second ago',
+  secondsAgo_other: '{{count}} seconds ago',
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { EmailField, SecretField } from '@/components/form/typedFields';
+import { LinkButton } from '@/components/LinkButton';
 import { useSignInForm } from '@/features/auth/authForms';
 import { AuthLayout } from '@/features/auth/AuthLayout';
 import { PromptLink } from '@/features/auth/PromptLink';
@@ -24,12 +25,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         autoComplete="current-password"
         onSubmitEditing={submission.submitForm}
       />
+      <LinkButton
+        label={t('auth.forgotPassword')}
+        onPress={() => navigation.navigate('RequestReset', { email: form.getValues('email') })}
+        className="-my-2 self-end"
+      />
       <SubmitButton submission={submission} label={t('auth.signIn')} />
       <PromptLink
         message={t('auth.newToTarish')}
         label={t('auth.createAnAccount')}
         onPress={() => navigation.navigate('SignUp')}
       />
+      <PromptLink label={t('auth.haveInvite')} onPress={() => navigation.navigate('InviteCode')} />
     </AuthLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CustomerResponse } from '@/api/generated';
-import type { ButtonProps } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { EmptyView, NoResultsView } from '@/components/EmptyView';
 import { SearchField } from '@/components/form/SearchField';
 import { TabScreen } from '@/components/layout/TabScreen';
@@ -30,7 +30,21 @@ export function CustomersScreen(): ReactNode {
     : undefined;
 
   return (
-    <TabScreen title={t('customers.title')} floatingAction={hasNoCustomers ? undefined : addAction}>
+    <TabScreen
+      title={t('customers.title')}
+      headerActions={
+        isOwner && (
+          <Button
+            label={t('customerImport.action')}
+            icon="document-text-outline"
+            variant="outlined"
+            shape="compact"
+            onPress={() => navigation.navigate('CustomerImport')}
+          />
+        )
+      }
+      floatingAction={hasNoCustomers ? undefined : addAction}
+    >
       {(!hasNoCustomers || searchText !== '') && (
         <View className="px-4 pb-3">
           <SearchField label={t('customers.search')} value={searchText} onChange={setSearchText} />

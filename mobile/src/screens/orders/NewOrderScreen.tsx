@@ -5,7 +5,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { QueryFallback } from '@/components/QueryFallback';
 import { useCustomers } from '@/features/customers/customerQueries';
 import { OrderForm } from '@/features/newOrder/OrderForm';
-import { buildNewOrderValues } from '@/features/newOrder/orderSchema';
+import { buildNewOrderValues, buildRepeatedOrderValues } from '@/features/newOrder/orderSchema';
 import { useFeeQuotes } from '@/features/orders/feeQuotes';
 import { usePickupLocations } from '@/features/pickups/pickupQueries';
 import { useWallet } from '@/features/wallet/walletQueries';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): ReactNode {
   const { t } = useTranslation();
+  const { customer, repeatedOrder } = route.params ?? {};
   const locations = usePickupLocations();
   const quotes = useFeeQuotes();
   const wallet = useWallet();
@@ -32,7 +33,9 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   }
   return (
     <OrderForm
-      initialValues={buildNewOrderValues(route.params?.customer)}
+      initialValues={
+        repeatedOrder ? buildRepeatedOrderValues(repeatedOrder) : buildNewOrderValues(customer)
+      }
       locations={locations.data}
       quotes={quotes.data}
       availableKwd={wallet.data.available_kwd}

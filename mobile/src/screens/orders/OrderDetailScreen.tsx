@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { dialPhoneNumber } from '@/components/CallButton';
 import { ScreenBody } from '@/components/layout/ScreenBody';
-import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton, SkeletonBar } from '@/components/Skeleton';
-import { CancelOrderButton } from '@/features/orderDetail/CancelOrderButton';
-import { DriverCard } from '@/features/orderDetail/DriverCard';
-import { OrderFacts } from '@/features/orderDetail/OrderFacts';
-import { StatusHero } from '@/features/orderDetail/StatusHero';
-import { StatusTimeline } from '@/features/orderDetail/StatusTimeline';
+import { OrderDetailView } from '@/features/orderDetail/OrderDetailView';
 import { useOrderDetail } from '@/features/orders/orderQueries';
-import { formatOrderNumber, isCancellableStatus } from '@/features/orders/orderStatus';
 import type { ScreenProps } from '@/navigation/routes';
 
 function OrderSkeleton(): ReactNode {
@@ -30,37 +22,12 @@ function OrderSkeleton(): ReactNode {
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = useOrderDetail(route.params.orderId);
-  const order = query.data;
-
-  if (!order) {
-    return (
-      <StackScreen title={t('orderDetail.title')}>
-        <ScreenBody>
-          <QueryFallback query={query} skeleton={<OrderSkeleton />} />
-        </ScreenBody>
-      </StackScreen>
-    );
-  }
+  if (query.data) return <OrderDetailView key={query.data.id} order={query.data} />;
   return (
-    <StackScreen
-      key={order.id}
-      title={t('orders.numbered', { number: formatOrderNumber(order.number) })}
-    >
-      <ScreenBody isRefreshable>
-        <StatusHero order={order} />
-        <DriverCard order={order} />
-        <StatusTimeline order={order} />
-        <OrderFacts order={order} />
-        {isCancellableStatus(order.status) && <CancelOrderButton order={order} />}
+    <StackScreen title={t('orderDetail.title')}>
+      <ScreenBody>
+        <QueryFallback query={query} skeleton={<OrderSkeleton />} />
       </ScreenBody>
-      <ScreenFooter>
-        <Button
-          label={t('orderDetail.callCustomer')}
-          icon="call-outline"
-          variant="tonal"
-          onPress={() => dialPhoneNumber(order.customer_phone)}
-        />
-      </ScreenFooter>
     </StackScreen>
   );
 }

@@ -9,6 +9,7 @@ import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { ActivityButton } from '@/features/alerts/ActivityButton';
 import { FirstOrderGuide } from '@/features/orders/FirstOrderGuide';
 import { OrderList } from '@/features/orders/OrderList';
 import { useDailySummary, useTabOrders } from '@/features/orders/orderQueries';
@@ -41,13 +42,16 @@ export function OrdersScreen(): ReactNode {
     <TabScreen
       title={t('orders.title')}
       headerActions={
-        !isFirstUse && (
-          <IconButton
-            icon="search-outline"
-            label={t('orders.search')}
-            onPress={() => navigation.navigate('OrderSearch')}
-          />
-        )
+        <>
+          {!isFirstUse && (
+            <IconButton
+              icon="search-outline"
+              label={t('orders.search')}
+              onPress={() => navigation.navigate('OrderSearch')}
+            />
+          )}
+          <ActivityButton />
+        </>
       }
       offlineMessage={
         orders.data && t('orders.offlineSince', { time: formatTimestamp(orders.dataUpdatedAt) })

@@ -9,6 +9,7 @@ import { OptionTiles } from '@/components/OptionTiles';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { AlertSettings } from '@/features/alerts/AlertSettings';
 import { useSignOut } from '@/features/auth/useSignOut';
 import { useLanguageSwitch } from '@/features/settings/useLanguageSwitch';
 import { getLanguage } from '@/i18n/i18n';
@@ -49,6 +50,7 @@ export function DeviceSettingsScreen({ navigation }: ScreenProps<'Settings'>): R
           value={theme}
           onChange={(value) => useDeviceSettings.setState({ theme: value })}
         />
+        <AlertSettings />
         <RowGroup title={t('common.appName')}>
           <ListRow
             icon="information-circle-outline"

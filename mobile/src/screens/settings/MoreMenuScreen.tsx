@@ -1,38 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
 import { ScreenBody } from '@/components/layout/ScreenBody';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import { PickupsMenuRow } from '@/features/pickups/PickupsMenuRow';
+import { AccountRow } from '@/features/account/AccountRow';
+import { BusinessMenu } from '@/features/settings/BusinessMenu';
 import { joinParts } from '@/i18n/i18n';
-import { useSignInState } from '@/store/signInState';
+import { useDeviceSettings } from '@/store/deviceSettings';
+import { useIsOwner } from '@/store/signInState';
 
 export function MoreMenuScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useSignInState((state) => state.account);
-  if (!account?.membership) return null;
-  const { business, role } = account.membership;
-
+  const isOwner = useIsOwner();
+  const { printer, labelWidthMm } = useDeviceSettings();
   return (
     <TabScreen title={t('settings.more')}>
       <ScreenBody>
         <RowGroup>
-          <ListRow
-            leading={<Avatar isLarge name={business.name} />}
-            title={business.name}
-            subtitle={joinParts([t(`business.roles.${role}`), account.email])}
-          />
+          <AccountRow onPress={() => navigation.navigate('Account')} />
         </RowGroup>
-        {role === 'owner' && (
-          <RowGroup title={t('business.title')}>
-            <PickupsMenuRow />
-          </RowGroup>
-        )}
+        {isOwner && <BusinessMenu />}
         <RowGroup title={t('settings.thisPhone')}>
+          <ListRow
+            icon="print-outline"
+            tone="success"
+            title={t('printing.title')}
+            subtitle={
+              printer
+                ? joinParts([printer.name, t('printing.millimeters', { width: labelWidthMm })])
+                : t('printing.problemTitles.not_paired')
+            }
+            onPress={() => navigation.navigate('Printer')}
+          />
           <ListRow
             icon="settings-outline"
             tone="neutral"

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/EmptyView';
+import { IconButton } from '@/components/IconButton';
 import { ScreenBody } from '@/components/layout/ScreenBody';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton, SkeletonBar } from '@/components/Skeleton';
+import { ExportButton } from '@/features/reports/ExportButton';
 import { BalanceCard } from '@/features/wallet/BalanceCard';
 import { useWallet } from '@/features/wallet/walletQueries';
 import { WalletStatement } from '@/features/wallet/WalletStatement';
@@ -22,12 +25,27 @@ function WalletSkeleton(): ReactNode {
 
 export function WalletScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOwner = useIsOwner();
   const wallet = useWallet();
   const [month, setMonth] = useState(getCurrentMonth);
 
   return (
-    <TabScreen title={t('wallet.title')}>
+    <TabScreen
+      title={t('wallet.title')}
+      headerActions={
+        isOwner && (
+          <>
+            <IconButton
+              icon="cash-outline"
+              label={t('reports.cash')}
+              onPress={() => navigation.navigate('CashReport')}
+            />
+            <ExportButton month={month} />
+          </>
+        )
+      }
+    >
       {!wallet.data && (
         <ScreenBody>
           <QueryFallback query={wallet} skeleton={<WalletSkeleton />} />

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteWebhook, rotateWebhookSecret, type WebhookResponse } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import { ActionSheet } from '@/components/sheet/ActionSheet';
+import { requestConfirmation } from '@/components/sheet/confirmation';
+import { useAction } from '@/hooks/useAction';
+import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { refreshIntegrations } from './integrationQueries';
+
+export function WebhookMenu({ webhook }: { webhook: WebhookResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const closeWithToast = useCloseWithToast();
+  const sheet = useDisclosure();
+
+  const rotation = useAction(async () => {
+    const { secret } = await rotateWebhookSecret(webhook.id);
+    navigation.navigate('NewSecret', { kind: 'webhook', secret });
+  });
+  const deletion = useAction(async () => {
+    await deleteWebhook(webhook.id);
+    closeWithToast(t('integrations.webhookDeleted'));
+    await refreshIntegrations();
+  });
+
+  function confirmRotation(): void {
+    requestConfirmation({
+      icon: 'key-outline',
+      title: t('integrations.rotateTitle'),
+      message: t('integrations.rotateMessage', { url: webhook.url }),
+      confirmLabel: t('integrations.confirmRotate'),
+      isDestructive: true,
+      onConfirm: rotation.mutate,
+    });
+  }
+
+  function confirmDeletion(): void {
+    requestConfirmation({
+      icon: 'trash-outline',
+      title: t('integrations.deleteTitle'),
+      message: t('integrations.deleteMessage', { url: webhook.url }),
+      confirmLabel: t('integrations.deleteWebhook'),
+      isDestructive: true,
+      onConfirm: deletion.mutate,
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('integrations.manage')}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <ActionSheet
+          title={t('integrations.manage')}
+          onClose={sheet.close}
+          actions={[
+            {
+              label: t('common.edit'),
+              icon: 'create-outline',
+              onPress: () => navigation.navigate('WebhookForm', { webhook }),
+            },
+            { label: t('integrations.rotate'), icon: 'key-outline', onPress: confirmRotation },
+            {
+              label: t('common.delete'),
+              icon: 'trash-outline',
+              variant: 'danger',
+              onPress: confirmDeletion,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+export const reports = {
+  export: 'تصدير',
+  exportTitle: 'تصدير {{month}}',
+  exportHint: 'ملف CSV يفتح في Excel.',
+  exports: {
+    orders: 'الطلبات',
+    statement: 'كشف المحفظة',
+  },
+  cash: 'تقرير النقد',
+  period: 'الفترة',
+  units: {
+    day: 'يوم',
+    month: 'شهر',
+  },
+  collected: 'النقد المحصّل من العملاء',
+  byCompany: 'حسب شركة التوصيل',
+  orderCount_zero: 'لا طلبات',
+  orderCount_one: 'طلب واحد',
+  orderCount_two: 'طلبان',
+  orderCount_few: '{{count}} طلبات',
+  orderCount_many: '{{count}} طلباً',
+  orderCount_other: '{{count}} طلب',
+  noCashTitle: 'لم يُحصَّل أي نقد',
+  noCashMessage: 'تظهر هنا مبالغ الدفع عند الاستلام للطلبات الموصّلة، حسب شركة التوصيل.',
+};

@@ -1,0 +1,33 @@
+export const customerImport = {
+  action: 'Import',
+  title: 'Import customers',
+  introTitle: 'Bring your customer list',
+  introMessage:
+    'Choose an Excel or CSV file of up to 50,000 rows. You see a preview before anything is saved.',
+  columns: 'Columns it needs',
+  contactColumns: 'Name and phone',
+  contactColumnsHint: 'Headers in Arabic or English, in any order',
+  addressColumns: 'Area, block and street',
+  addressColumnsHint: 'Or one column with the whole address',
+  choose: 'Choose a file',
+  chooseAnother: 'Choose another file',
+  counts: {
+    new_count: 'New',
+    existing_count: 'Already saved',
+    rejected_count: 'Need fixing',
+  },
+  ignoredColumns: 'Not imported: {{columns}}',
+  firstCustomers: 'First new customers',
+  skippedRows: 'Rows that will be skipped',
+  firstSkippedRows: 'First {{number}} rows that will be skipped',
+  row: 'Row {{number}}',
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    governorate: 'Governorate',
+  },
+  confirm_one: 'Import {{count}} customer',
+  confirm_other: 'Import {{count}} customers',
+  imported_one: '{{count}} customer imported',
+  imported_other: '{{count}} customers imported',
+};
