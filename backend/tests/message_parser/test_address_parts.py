@@ -41,6 +41,7 @@ def test_numbered_address_is_read_without_notes(text):
         ("Floor G", "floor", "ground"),
         ("م5 بالسرداب", "floor", "basement"),
         ("flat 12A", "apartment", "12A"),
+        ("she22a 9", "apartment", "9"),
         ("flat B2", "apartment", "B2"),
         ("ق10 ش5 ع12 د3 ش7", "apartment", "7"),
     ],
@@ -63,6 +64,32 @@ def test_uncertain_block_stays_in_notes(text):
     message = parse_message(text)
 
     assert (message.block, message.notes) == (None, text)
+
+
+@pytest.mark.parametrize("text", ["سلوى ٤ ش٢", "Bayan, 4, st 2", "Salmiya-4 street 2"])
+def test_number_between_area_and_street_is_the_block(text):
+    message = parse_message(text)
+
+    assert (message.block, message.street, message.notes) == ("4", "2", None)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "سلوى ٤",
+        "Salmiya 4 street, house 2",
+        "Salmiya, 4 Amman Street",
+        "Shuwaikh Industrial 2, street 5",
+        "Salmiya b3d el maghrib",
+    ],
+)
+def test_other_number_after_area_is_not_the_block(text):
+    assert parse_message(text).block is None
+
+
+@pytest.mark.parametrize("text", ["ق3 قصدي ق4", "block 3, I mean block 4"])
+def test_marked_correction_replaces_the_block(text):
+    assert parse_message(text).block == "4"
 
 
 def test_pickup_address_stays_in_notes():

@@ -1,5 +1,6 @@
 """The cash to collect on delivery."""
 
+import re
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -20,6 +21,7 @@ from app.services.message_parser.vocabulary.payments import (
     EXCLUDED_RANK,
     ITEM_UNITS,
     PRICE_RANK,
+    SUM_RANK,
 )
 
 LABEL_GAP_KINDS = frozenset({Kind.PUNCTUATION, Kind.FILLER, Kind.CURRENCY})
@@ -27,6 +29,11 @@ LABEL_KINDS = LABEL_GAP_KINDS | {Kind.AMOUNT_LABEL}
 DECIMAL_COMMAS = frozenset({",", "،", "٬"})
 FILS_KWD = "0.001"
 ITEM_UNIT_KEYS = build_phrase_keys(ITEM_UNITS)
+# Three decimal places are fils, so the number is money without a currency or a label.
+FILS_NOTATION = re.compile(r"[0-9]{1,3}\.[0-9]{3}")
+# In "1,250", the comma can be a decimal mark or a thousands separator.
+AMBIGUOUS_COMMA = re.compile(r"[1-9][0-9]{0,2}[,،٬][0-9]{3}")
+MAX_ADDEND_TOKEN_COUNT = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,10 +42,11 @@ class Amount:
     rank: int
     start: int
     end: int
+    is_ambiguous: bool
 
 
 def extract_cod(tokens: list[Token]) -> Decimal | None:
-    """Return None for a prepaid order, and for different amounts with equally strong labels."""
+    """Return the amount with the strongest label, unless it is prepaid, ambiguous or tied."""
     amounts = find_amounts(tokens)
     if not amounts:
         return None
@@ -46,6 +54,8 @@ def extract_cod(tokens: list[Token]) -> Decimal | None:
     max_rank = CASH_RANK if find_indexes(tokens, Kind.PREPAID) else PRICE_RANK
     best_amounts = [amount for amount in amounts if amount.rank == best_rank]
     if best_rank > max_rank or len({amount.value_kwd for amount in best_amounts}) > 1:
+        return None
+    if any(amount.is_ambiguous for amount in best_amounts):
         return None
     for amount in best_amounts:
         consume_tokens(tokens[amount.start : amount.end])
@@ -66,27 +76,43 @@ def find_amounts(tokens: list[Token]) -> list[Amount]:
 
 
 def read_amount(tokens: list[Token], index: int, min_start: int) -> Amount | None:
-    """A number is an amount only with a currency or a label beside it."""
+    """A number is an amount only with a currency, a label or three decimal places."""
     quantity = read_quantity(tokens, index)
     if quantity is None:
         return None
-    value_kwd, end = read_units(tokens, *quantity)
+    number, number_end = quantity
+    value_kwd, end = read_units(tokens, number, number_end)
     start = max(find_label_start(tokens, index), min_start)
-    has_unit = end > quantity[1] or any(
+    has_unit = end > number_end or any(
         token.kind in {Kind.CURRENCY, Kind.FIXED_AMOUNT} for token in tokens[start:end]
     )
     is_item_count = not has_unit and get_token(tokens, end).key in ITEM_UNIT_KEYS
     if has_trailing_label(tokens, end):
         end += 1
-    ranks = [token.rank for token in tokens[start:end] if token.kind is Kind.AMOUNT_LABEL]
-    if is_item_count or not (has_unit or ranks):
+    has_label = any(token.kind is Kind.AMOUNT_LABEL for token in tokens[start:end])
+    if is_item_count or not (has_unit or has_label or FILS_NOTATION.fullmatch(tokens[index].key)):
         return None
+    number_text = "".join(token.key for token in tokens[index:number_end])
+    is_ambiguous = AMBIGUOUS_COMMA.fullmatch(number_text) is not None
+    return Amount(value_kwd, rank_amount(tokens, start, index, end), start, end, is_ambiguous)
+
+
+def rank_amount(tokens: list[Token], start: int, number_index: int, end: int) -> int:
+    ranks = [token.rank for token in tokens[start:end] if token.kind is Kind.AMOUNT_LABEL]
+    if not ranks and is_sum(tokens, start, number_index):
+        return SUM_RANK
     previous = get_token(tokens, start - 1)
-    has_own_label = any(token.kind is Kind.AMOUNT_LABEL for token in tokens[start:index])
+    has_own_label = any(token.kind is Kind.AMOUNT_LABEL for token in tokens[start:number_index])
     is_paid_or_fee = previous.kind is Kind.PREPAID or previous.value == "delivery"
     if (is_paid_or_fee and not has_own_label) or EXCLUDED_RANK in ranks:
-        return Amount(value_kwd, EXCLUDED_RANK, start, end)
-    return Amount(value_kwd, min(ranks, default=PRICE_RANK), start, end)
+        return EXCLUDED_RANK
+    return min(ranks, default=PRICE_RANK)
+
+
+def is_sum(tokens: list[Token], start: int, number_index: int) -> bool:
+    follows_equals_sign = any(token.key == "=" for token in tokens[start:number_index])
+    last_addend = tokens[max(start - MAX_ADDEND_TOKEN_COUNT, 0) : start]
+    return follows_equals_sign and any(token.key == "+" for token in last_addend)
 
 
 def find_label_start(tokens: list[Token], index: int) -> int:
@@ -110,13 +136,25 @@ def read_quantity(tokens: list[Token], index: int) -> tuple[Decimal, int] | None
     # A currency without a number is a quantity only in "دينار ونص".
     if token.kind is Kind.CURRENCY and next_token.kind is not Kind.FRACTION:
         return None
+    # The digits after the comma in "1,250.500" are not a quantity of their own.
+    if starts_comma_number(tokens, index - 2):
+        return None
     number, end = token.value, index + 1
-    has_comma = next_token.key in DECIMAL_COMMAS and is_attached(tokens, index + 2)
-    if has_comma and tokens[index + 2].kind is Kind.NUMBER:
+    if starts_comma_number(tokens, index):
         number, end = f"{number}.{tokens[index + 2].value}", index + 3
     elif is_attached(tokens, index) and tokens[index - 1].key == ".":
         number = number if is_attached(tokens, index - 1) else f".{number}"
     return (Decimal(number), end) if PLAIN_AMOUNT.fullmatch(number) else None
+
+
+def starts_comma_number(tokens: list[Token], index: int) -> bool:
+    """Whether the three tokens from `index` form one number, such as "12,5"."""
+    return (
+        get_token(tokens, index).kind is Kind.NUMBER
+        and get_token(tokens, index + 1).key in DECIMAL_COMMAS
+        and is_attached(tokens, index + 2)
+        and tokens[index + 2].kind is Kind.NUMBER
+    )
 
 
 def read_units(tokens: list[Token], value: Decimal, index: int) -> tuple[Decimal, int]:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from enum import IntEnum, auto
 
 from app.core.kuwait_areas import AREA_LIST
-from app.services.message_parser.lexicon import NAME_START_KEYS
+from app.services.message_parser.lexicon import KUNYA_KEYS, NAME_START_KEYS, TITLE_KEYS
 from app.services.message_parser.spelling import build_phrase_keys
 from app.services.message_parser.tokens import (
     SEPARATORS,
@@ -123,7 +123,7 @@ def assess_evidence(tokens: list[Token], index: int) -> Evidence:
     )
     if tokens[index].is_ambiguous and (has_other_label or is_used_as_word(previous, following)):
         return Evidence.NAME_ONLY
-    if right.value == "block":
+    if get_token(tokens, skip_kinds(tokens, right_index, {Kind.IN})).value == "block":
         return Evidence.STARTS_ADDRESS
     is_whole_message = left_index < 0 and right_index >= len(tokens)
     has_preposition = left.kind is Kind.TO or (left.kind is Kind.IN and tokens[index].is_ambiguous)
@@ -134,7 +134,7 @@ def assess_evidence(tokens: list[Token], index: int) -> Evidence:
 
 def is_used_as_word(previous: Token, following: Token) -> bool:
     """Whether the neighbours make an ambiguous name a person or a word: "أم سلوى", "هدية لأمي"."""
-    if previous.key in {"ام", "ابو", "بو", "um", "umm", "abu"}:
+    if previous.key in KUNYA_KEYS or previous.key in TITLE_KEYS:
         return True
     if following.kind in ADDRESS_KINDS or previous.kind is Kind.IN:
         return False

@@ -19,7 +19,9 @@ from app.services.message_parser.vocabulary.conversation import CONVERSATION_TER
 from app.services.message_parser.vocabulary.numbers import NUMBER_WORDS, ORDINAL_WORDS
 from app.services.message_parser.vocabulary.payments import PAYMENT_TERMS
 
-NAME_START_KEYS = build_phrase_keys(names.NAME_START_WORDS)
+TITLE_KEYS = build_phrase_keys(names.TITLES)
+KUNYA_KEYS = build_phrase_keys(names.KUNYA_PREFIXES)
+NAME_START_KEYS = TITLE_KEYS | KUNYA_KEYS | build_phrase_keys(names.FIRST_NAMES)
 NON_NAME_KEYS = build_phrase_keys(names.NON_NAME_WORDS)
 PERSON_LIKE_AREA_KEYS = build_phrase_keys(areas.PERSON_LIKE_AREA_NAMES)
 AMBIGUOUS_AREA_KEYS = PERSON_LIKE_AREA_KEYS | build_phrase_keys(areas.WORD_LIKE_AREA_NAMES)

@@ -1,9 +1,12 @@
 """The customer's name: labelled, or inferred from the words that no other extractor used."""
 
+from itertools import dropwhile
+
 from app.services.message_parser.lexicon import (
     NAME_START_KEYS,
     NON_NAME_KEYS,
     PERSON_LIKE_AREA_KEYS,
+    TITLE_KEYS,
 )
 from app.services.message_parser.tokens import (
     SEPARATORS,
@@ -21,7 +24,6 @@ from app.services.message_parser.tokens import (
 MAX_NAME_LENGTH = 100
 MAX_NAME_TOKEN_COUNT = 7
 MAX_UNLISTED_NAME_WORD_COUNT = 3
-TITLE_KEYS = frozenset({"mr", "mrs", "ms", "dr"})
 PHONE_GAP_KINDS = SEPARATORS | {Kind.PHONE_LABEL, Kind.NUMBER_LABEL, Kind.AND, Kind.FILLER}
 # A name is delimited by these. Any other neighbour makes the words part of a sentence.
 DELIMITER_KINDS = PHONE_GAP_KINDS | {
@@ -40,7 +42,7 @@ def extract_labelled_name(text: str, tokens: list[Token]) -> str | None:
             continue
         start = find_value_index(tokens, index)
         end = find_name_end(tokens, start)
-        if end > start and (name := validate_name(get_source_text(text, tokens[start:end]))):
+        if name := read_name(text, tokens[start:end]):
             consume_tokens(tokens[index:end])
             return name
     return None
@@ -56,10 +58,16 @@ def extract_unlabelled_name(text: str, tokens: list[Token]) -> str | None:
         end = find_name_end(tokens, start)
         if end > start and (score := score_name(tokens, start, end)) > best_score:
             best_score, best_span = score, tokens[start:end]
-    name = validate_name(get_source_text(text, best_span)) if best_span else None
+    name = read_name(text, best_span)
     if name:
         consume_tokens(best_span)
     return name
+
+
+def read_name(text: str, span: list[Token]) -> str | None:
+    """Return the name in `span` without its title."""
+    words = list(dropwhile(lambda token: token.key in TITLE_KEYS or token.key == ".", span))
+    return validate_name(get_source_text(text, words)) if words else None
 
 
 def validate_name(name: str) -> str | None:

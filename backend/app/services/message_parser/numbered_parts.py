@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from app.services.message_parser.tokens import (
+    SEPARATORS,
     Kind,
     Token,
     consume_tokens,
@@ -20,7 +21,7 @@ MAX_BLOCK_DIGITS = 3
 MAX_PART_DIGITS = 6
 # "Area 3" means block 3, unless the message also has a block label.
 AREA_AS_BLOCK_RANK = 2
-# Two different values for one of these fields mean two addresses, or a correction.
+# Two different values for one of these fields mean two addresses, or an unmarked correction.
 SINGLE_VALUE_FIELDS = frozenset({"block", "street"})
 
 
@@ -40,6 +41,8 @@ def extract_numbered_parts(text: str, tokens: list[Token]) -> dict[str, str]:
             if tokens[index].key == "ش" and expects_apartment(candidates_by_field):
                 part.field = "apartment"
             reserve_for_notes(part.span, Kind.ADDRESS_PART)
+            if follows_correction(tokens, index):
+                candidates_by_field.pop(part.field, None)
             candidates_by_field.setdefault(part.field, []).append(part)
 
     values: dict[str, str] = {}
@@ -54,6 +57,12 @@ def extract_numbered_parts(text: str, tokens: list[Token]) -> dict[str, str]:
             values[field] = part.value
             consume_tokens(part.span, Kind.ADDRESS_PART)
     return values
+
+
+def follows_correction(tokens: list[Token], index: int) -> bool:
+    """Match the second label in "block 3, I mean block 4"."""
+    previous_index = skip_kinds(tokens, index - 1, SEPARATORS, step=-1)
+    return get_token(tokens, previous_index).kind is Kind.CORRECTION
 
 
 def expects_apartment(candidates_by_field: dict[str, list[NumberedPart]]) -> bool:

@@ -1,9 +1,18 @@
 """Selection of the customer's mobile number."""
 
 from app.core.phone_numbers import COUNTRY_CODE, MOBILE_NUMBER, extract_national_number
-from app.services.message_parser.tokens import Kind, Token, consume_tokens, find_indexes, skip_kinds
+from app.services.message_parser.tokens import (
+    Kind,
+    Token,
+    consume_tokens,
+    find_indexes,
+    get_token,
+    skip_kinds,
+)
 
-RECIPIENT_RANK, DEFAULT_RANK, SECONDARY_RANK = range(3)
+LABEL_KINDS = frozenset(
+    {Kind.PHONE_LABEL, Kind.RECIPIENT_LABEL, Kind.SECONDARY_CONTACT, Kind.CORRECTION}
+)
 CONTEXT_KINDS = frozenset(Kind) - {Kind.LINE_BREAK, Kind.PHONE, Kind.NUMBER}
 
 
@@ -13,7 +22,7 @@ def parse_mobile_number(text: str) -> str | None:
 
 
 def extract_phone(tokens: list[Token]) -> str | None:
-    """Return the recipient's number, otherwise the first. Other numbers stay in the notes."""
+    """Return the first number with the lowest rank. Other numbers stay in the notes."""
     indexes = [
         index for index in find_indexes(tokens, Kind.PHONE) if not is_order_id(tokens, index)
     ]
@@ -31,10 +40,20 @@ def is_order_id(tokens: list[Token], index: int) -> bool:
 
 
 def rank_phone(tokens: list[Token], index: int) -> int:
-    context = tokens[skip_kinds(tokens, index - 1, CONTEXT_KINDS, step=-1) + 1 : index]
-    for token in reversed(context):
-        if token.kind is Kind.RECIPIENT_LABEL or token.value == "recipient":
-            return RECIPIENT_RANK
-        if token.kind is Kind.SECONDARY_CONTACT:
-            return SECONDARY_RANK
-    return DEFAULT_RANK
+    """Return the rank of a label in parentheses after the number, or of the nearest before it."""
+    label_indexes = [index + 2] if is_trailing_label(tokens, index + 2) else []
+    boundary_index = skip_kinds(tokens, index - 1, CONTEXT_KINDS, step=-1)
+    for label_index in range(index - 1, boundary_index, -1):
+        if not is_trailing_label(tokens, label_index):
+            label_indexes.append(label_index)
+    labels = (tokens[label_index] for label_index in label_indexes)
+    return next((label.rank for label in labels if label.kind in LABEL_KINDS and label.rank), 0)
+
+
+def is_trailing_label(tokens: list[Token], index: int) -> bool:
+    """Match the label in "55550142 (driver)"."""
+    return (
+        get_token(tokens, index).kind in LABEL_KINDS
+        and get_token(tokens, index - 1).key == "("
+        and get_token(tokens, index - 2).kind is Kind.PHONE
+    )

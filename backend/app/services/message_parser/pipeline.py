@@ -5,6 +5,7 @@ from app.services.message_parser.amounts import extract_cod
 from app.services.message_parser.areas import extract_area
 from app.services.message_parser.cleaning import clean_message
 from app.services.message_parser.exclusions import exclude_spans
+from app.services.message_parser.implied_block import insert_implied_block_label
 from app.services.message_parser.named_parts import extract_named_parts
 from app.services.message_parser.names import (
     extract_labelled_name,
@@ -26,6 +27,7 @@ def parse_message(text: str) -> ParsedMessage:
     message = clean_message(text)
     tokens = tag_tokens(split_tokens(message.text))
     exclude_spans(tokens)
+    insert_implied_block_label(tokens)
 
     drop_lat, drop_lng = extract_pin(tokens)
     phone = extract_phone(tokens)

@@ -7,8 +7,9 @@ from app.core.text import fold_search_text
 
 CACHE_SIZE = 8192
 ARTICLE_KEYS = frozenset({"al", "el", "il", "ال"})
-ATTACHED_ARTICLE = re.compile(r"^ال(?!له$|الي$|لي$)(?=..)|^[ae]l(?=[a-z0-9]{3})|(?<=^ابو)ال")
+ATTACHED_ARTICLE = re.compile(r"^ال(?!له$|الي$|لي$)(?=..)|^[aei]l(?=[a-z0-9]{3})|(?<=^ابو)ال")
 IGNORED_CHARACTERS = re.compile(r"['’` ]")
+ELONGATED_LETTER = re.compile(r"([\u0621-\u064a])\1{2,}")
 ARABIZI_LETTERS = {"2": "a", "3": "a", "5": "kh", "6": "t", "7": "h", "8": "g", "9": "s"}
 EQUIVALENT_LETTERS = {"q": "g", "y": "i", "e": "i", "o": "u"}
 PHONETIC_LETTERS = str.maketrans(ARABIZI_LETTERS | EQUIVALENT_LETTERS)
@@ -18,8 +19,9 @@ VOWELS = re.compile("[aiu]")
 
 @lru_cache(CACHE_SIZE)
 def build_word_key(word: str) -> str:
-    """Ignore case, diacritics, Arabic letter forms, apostrophes and an attached article."""
-    return ATTACHED_ARTICLE.sub("", IGNORED_CHARACTERS.sub("", fold_search_text(word)))
+    """Ignore case, diacritics, Arabic letter forms, elongation, apostrophes and the article."""
+    letters = IGNORED_CHARACTERS.sub("", fold_search_text(word))
+    return ATTACHED_ARTICLE.sub("", ELONGATED_LETTER.sub(r"\1", letters))
 
 
 @lru_cache(CACHE_SIZE)

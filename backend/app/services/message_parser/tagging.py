@@ -20,7 +20,7 @@ PREFIXABLE_KINDS = frozenset(
         *(Kind.AREA, Kind.AREA_LABEL, Kind.DIRECTION, Kind.GOVERNORATE_LABEL, Kind.VENUE),
         *(Kind.PART_LABEL, Kind.COMPLEX, Kind.FLOOR_NAME, Kind.NUMBER_WORD, Kind.AMOUNT_LABEL),
         *(Kind.PHONE_LABEL, Kind.NUMBER_LABEL, Kind.REFERENCE_LABEL, Kind.RECIPIENT_LABEL),
-        Kind.FILLER,
+        *(Kind.NAME_LABEL, Kind.FILLER),
     }
 )
 
@@ -89,8 +89,6 @@ def is_phrase_joiner(tokens: list[Token], index: int) -> bool:
 def match_prefixed_phrase(tokens: list[Token], start: int) -> tuple[list[Token], int] | None:
     """Split a word such as بالسالمية into a preposition and a phrase."""
     word = tokens[start]
-    if word.key[:1] not in ATTACHED_PREFIXES:
-        return None
     for prefix, kind in ATTACHED_PREFIXES.items():
         if not word.key.startswith(prefix) or word.key in NAME_START_KEYS:
             continue

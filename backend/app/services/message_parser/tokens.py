@@ -46,6 +46,7 @@ class Kind(IntEnum):
     AND = auto()
     OR = auto()
     NEGATION = auto()
+    CORRECTION = auto()
     GREETING = auto()
     FILLER = auto()
     # Assigned by the extractors. No later extractor reads a LITERAL, so it reaches the notes.

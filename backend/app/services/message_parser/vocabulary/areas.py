@@ -3,10 +3,10 @@
 from app.services.message_parser.tokens import Kind, Term
 
 AREA_CONTEXT_TERMS = {
-    Term(Kind.AREA_LABEL, "area"): "منطقة, اسم المنطقة, area, mantaqa, manteqa",
+    Term(Kind.AREA_LABEL, "area"): "منطقة, اسم المنطقة, area, mantaqa, manteqa, man6aqa, man6e8a",
     Term(Kind.AREA_LABEL): """
         ضاحية, مدينة, عنوان, عنواني, عنوانها, عنوانه, موقع, لوكيشن, اللوكيشن, district, city,
-        dahiya, address, my address, addr, location, 📍, 🏠, 🏡""",
+        dahiya, address, my address, addr, location, 3nwan, 3enwan, 3nwani, 3enwani, 📍, 🏠, 🏡""",
     Term(Kind.AREA_QUALIFIER): """
         صناعية, سكنية, حرفية, زراعية, بحرية, إدارية, صحية, تعليمية, مخازن, industrial, residential,
         herafiya, agricultural, administrative, chalets""",
@@ -23,9 +23,11 @@ EXTRA_AREA_ALIASES = {
     "abu-halifa": "bu halifa",
     "ardiya-herafiya": "ardiya ind, ardiya crafts, صناعية العارضية, حرفية العارضية",
     "free-trade-zone": "free zone, shuwaikh free trade zone, الشويخ المنطقة الحرة, الشويخ الحرة",
+    "jleeb-al-shuyoukh": "jleeb shuwaikh, جليب الشويخ",
     "maidan-hawalli": "hawalli square",
     "mubarak-al-abdullah": "gharb mishref, mishref west, مبارك العبدالله الجابر",
     "north-west-sulaibikhat": "غرب الصليبيخات, غرب الصليبخات",
+    "qortuba": "qrtba",
     "sabah-al-ahmad-sea-city": "sabah al ahmad al bahriya",
     "shuwaikh-industrial": "shuwaikh indl, shuwaikh sinaiya, industrial shuwaikh",
     "south-abdullah-al-mubarak": "janoub abdullah al mubarak",
@@ -36,6 +38,14 @@ EXTRA_AREA_ALIASES = {
 
 # Areas that people write beside a wider name, other than a governorate or a prefix of their id.
 PARENT_AREA_IDS = {"sabah-al-ahmad-sea-city": "khiran", "free-trade-zone": "shuwaikh"}
+
+# A bare number after one of these areas is a sector, not a block: "Shuwaikh Industrial 2".
+SECTORED_AREA_IDS = frozenset(
+    {
+        *("shuwaikh", "shuwaikh-industrial", "sulaibiya-industrial", "mutlaa"),
+        *("sabah-al-ahmad", "south-sabah-al-ahmad", "south-saad-al-abdullah"),
+    }
+)
 
 # Words that begin several area names and identify none.
 INCOMPLETE_AREA_NAMES = "صباح, عبدالله, جابر, مبارك, sabah, abdullah, jaber, mubarak"

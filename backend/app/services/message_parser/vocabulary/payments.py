@@ -5,9 +5,11 @@ from app.services.message_parser.tokens import Kind, Term
 BALANCE_RANK = 0
 CASH_RANK = 1
 TOTAL_RANK = 2
-PRICE_RANK = 3
+# The result of an addition: "4 kd + 1 kd = 5 kd".
+SUM_RANK = 3
+PRICE_RANK = 4
 # An amount with this rank is never the cash to collect.
-EXCLUDED_RANK = 4
+EXCLUDED_RANK = 5
 
 # The value of a currency, fraction or fixed amount is in dinars.
 PAYMENT_TERMS = {
@@ -23,11 +25,12 @@ PAYMENT_TERMS = {
     Term(Kind.AMOUNT_LABEL, rank=BALANCE_RANK): "باقي, متبقي, remaining, balance, rest",
     Term(Kind.AMOUNT_LABEL, rank=CASH_RANK): """
         كاش, نقدا, نقدي, تحصيل, عند الاستلام, عند التوصيل, عند التسليم, غير مدفوع, مو مدفوع,
-        لم يتم الدفع, ما دفعت, ما دفع, cash, kash, cod, c o d, cash on delivery, on delivery,
+        لم يتم الدفع, ما دفعت, ما دفع, خذ منها, خذ منه, خذوا منها, خذوا منه,
+        cash, kash, cod, c o d, cash on delivery, on delivery,
         collect, to collect, not paid, unpaid""",
     Term(Kind.AMOUNT_LABEL, rank=TOTAL_RANK): """
         مبلغ, مطلوب, مجموع, إجمالي, حساب, توتال, عليه, عليها, total, amount, amt, bill,
-        due, 💵, 💰""",
+        due, 7sab, 7isab, 💵, 💰""",
     Term(Kind.AMOUNT_LABEL, rank=PRICE_RANK): "سعر, قيمة, قيمة الطلب, price, subtotal",
     Term(Kind.AMOUNT_LABEL, rank=EXCLUDED_RANK): """
         رسوم التوصيل, سعر التوصيل, خردة, فكة, صرف, خصم, عربون, delivery fee, delivery charge,
@@ -40,4 +43,6 @@ PAYMENT_TERMS = {
 }
 
 # A number before one of these is not money, even after a label: "total 3 boxes".
-ITEM_UNITS = "حبة, حبات, قطع, بوكس, بوكسات, علب, كيلو, box, boxes, items, pcs, pieces, kg, am, pm"
+ITEM_UNITS = """
+    حبة, حبات, قطع, بوكس, بوكسات, علب, كيلو, جرام, غرام, لتر, box, boxes, items, pcs, pieces, kg,
+    gram, grams, km, am, pm"""
