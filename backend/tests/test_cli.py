@@ -1,3 +1,6 @@
+import os
+import subprocess
+import sys
 from uuid import uuid4
 
 import pytest
@@ -67,3 +70,11 @@ async def test_missing_database_names_the_setting(run_command, tmp_path):
     result = await run_command("check-ledger", url=f"postgresql:///tarish?host={tmp_path}")
 
     assert result.stderr.startswith("Error: the database at DATABASE_URL is unavailable")
+
+
+def test_command_runs_in_a_process_that_has_not_imported_the_server(database_url):
+    command = [sys.executable, "-c", "from app.cli import cli; cli()", "check-ledger"]
+
+    output = subprocess.check_output(command, env=os.environ | {"DATABASE_URL": database_url})
+
+    assert output == b"Every wallet matches its ledger.\n"
