@@ -12,7 +12,7 @@ from app.models.businesses import Member
 from app.models.delivery_companies import DeliveryCompany
 from app.repositories.accounts import find_account_by_email
 from app.services.businesses import set_up_business
-from app.services.callers import BusinessActor, authenticate_member
+from app.services.callers import BusinessActor, CompanyActor, authenticate_member
 from app.services.context import ServerContext
 from app.services.pickup_locations import add_pickup_location
 from app.services.sign_in import start_sign_in
@@ -29,7 +29,8 @@ async def seed_database(context: ServerContext, company_key: str) -> None:
         if await find_account_by_email(session, sample_data.OWNER_EMAIL):
             return
         actors = await seed_business(context, session, password_hash, opened_at)
-        await OrderHistorySeeder(context, session, company, actors).seed_history()
+        company_actor = CompanyActor(company.id, company.name)
+        await OrderHistorySeeder(context, session, company_actor, actors).seed_history()
 
 
 async def upsert_company(session: AsyncSession, key: str, now: datetime) -> DeliveryCompany:

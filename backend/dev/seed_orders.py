@@ -11,11 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.clock import get_day_range, get_kuwait_date
 from app.core.enums import PackageSize, Vehicle
 from app.core.pricing import can_carry_size
-from app.models.delivery_companies import DeliveryCompany
 from app.repositories.businesses import read_business
 from app.schemas.delivery_companies import CourierEventInput
 from app.schemas.orders import OrderInput
-from app.services.callers import BusinessActor
+from app.services.callers import BusinessActor, CompanyActor
 from app.services.context import ServerContext
 from app.services.courier_events import DELIVERY_SEQUENCE, apply_courier_event
 from app.services.order_cancellation import cancel_order_as_merchant, expire_order
@@ -35,7 +34,7 @@ OUTCOME_WEIGHTS = {"delivered": 92, "cancelled": 5, "expired": 3}
 class OrderHistorySeeder:
     context: ServerContext
     session: AsyncSession
-    company: DeliveryCompany
+    company: CompanyActor
     actors: list[BusinessActor]
     generator: random.Random = field(default_factory=lambda: random.Random(1))
 

@@ -69,3 +69,9 @@ async def test_same_key_with_another_body_names_the_existing_order(owner_client)
 
     assert get_error(retry) == (409, "idempotency_key_reused")
     assert retry.json()["details"] == {"existing_id": first.json()["id"]}
+
+
+async def test_created_order_equals_its_detail(owner_client):
+    order = await create_order(owner_client, cod_kwd="8.250", drop_lat=29.3, drop_lng=48.0)
+
+    assert await get_json(owner_client, f"/orders/{order['id']}") == order

@@ -33,6 +33,27 @@ async def test_search_matches_number_name_phone_and_reference(
     assert await list_field(owner_client, "/orders", "number", search=search) == expected_numbers
 
 
+@pytest.mark.parametrize(
+    ("search", "expected_numbers"), [("ح", [2]), ("حم", [2]), ("حمد", [2]), ("#1", [1]), ("مح", [])]
+)
+async def test_search_finds_orders_beyond_the_scanned_rows(
+    owner_client, monkeypatch, search, expected_numbers
+):
+    monkeypatch.setattr("app.repositories.order_lists.SEARCH_SCAN_ROW_COUNT", 1)
+
+    assert await list_field(owner_client, "/orders", "number", search=search) == expected_numbers
+
+
+async def test_search_continues_from_its_cursor(owner_client):
+    cursor = (await get_json(owner_client, "/orders", search="5", limit=1))["next_cursor"]
+
+    assert await list_field(owner_client, "/orders", "number", search="5", cursor=cursor) == [
+        3,
+        2,
+        1,
+    ]
+
+
 async def test_new_order_does_not_shift_the_next_page(owner_client):
     cursor = (await get_json(owner_client, "/orders", limit=2))["next_cursor"]
     await create_order(owner_client)

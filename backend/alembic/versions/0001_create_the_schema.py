@@ -9,9 +9,18 @@ down_revision = None
 
 
 def upgrade() -> None:
-    # Trusted extensions: the owner of a database may create them.
+    # Trusted extension: the owner of a database may create it.
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
+    # Returns the substrings of 1 and 2 characters, which a trigram index cannot find.
+    op.execute(
+        """
+        CREATE FUNCTION list_short_substrings(search_text text) RETURNS text[]
+        LANGUAGE sql IMMUTABLE STRICT
+        RETURN string_to_array(search_text, NULL) || ARRAY(
+            SELECT substr(search_text, generate_series(1, length(search_text) - 1), 2)
+        )
+        """
+    )
     op.create_table(
         "accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -122,12 +131,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("customers_business_id_search_text_index"),
+        op.f("customers_search_text_index"),
         "customers",
-        ["business_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        "customers_short_substrings_index",
+        "customers",
+        [sa.literal_column("list_short_substrings(search_text)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "members",
@@ -404,14 +422,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("orders_business_id_search_text_index"),
-        "orders",
-        ["business_id", "search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
-    op.create_index(
         op.f("orders_business_id_status_changed_at_index"),
         "orders",
         ["business_id", "status_changed_at"],
@@ -443,6 +453,23 @@ def upgrade() -> None:
         ["expires_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'broadcast'"),
+    )
+    op.create_index(
+        op.f("orders_search_text_index"),
+        "orders",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        "orders_short_substrings_index",
+        "orders",
+        [sa.literal_column("list_short_substrings(search_text)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("orders_status_changed_at_index"),

@@ -3,16 +3,16 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.api.security_schemes import ACCOUNT, COMPANY, MEMBER, MERCHANT, OWNER
 from app.core.errors import OwnerRequiredError
-from app.models.delivery_companies import DeliveryCompany
 from app.services.callers import (
     BusinessActor,
+    CompanyActor,
     SignedInAccount,
     authenticate_account,
     authenticate_company,
@@ -30,8 +30,12 @@ async def get_context(connection: HTTPConnection) -> ServerContext:
 Context = Annotated[ServerContext, Depends(get_context)]
 
 
-async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.session_factory.begin() as session:
+async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    """Open the request's session. A GET only reads, so its statements need no transaction."""
+    context = await get_context(request)
+    is_read = request.method == "GET"
+    session_factory = context.autocommit_session_factory if is_read else context.session_factory
+    async with session_factory.begin() as session:
         yield session
 
 
@@ -80,7 +84,7 @@ async def require_owner(
     return member
 
 
-async def require_company(session: Transaction, bearer: CompanyBearer) -> DeliveryCompany:
+async def require_company(session: Transaction, bearer: CompanyBearer) -> CompanyActor:
     return await authenticate_company(session, bearer.credentials)
 
 
@@ -88,7 +92,7 @@ AccountCaller = Annotated[SignedInAccount, Depends(require_account)]
 MemberCaller = Annotated[BusinessActor, Depends(require_member)]
 MerchantCaller = Annotated[BusinessActor, Depends(require_merchant)]
 OwnerCaller = Annotated[BusinessActor, Depends(require_owner)]
-CompanyCaller = Annotated[DeliveryCompany, Depends(require_company)]
+CompanyCaller = Annotated[CompanyActor, Depends(require_company)]
 
 
 # A detached caller is authenticated in a transaction of its own, so the route starts without a
@@ -108,7 +112,7 @@ async def require_detached_owner(context: Context, bearer: OwnerBearer) -> Busin
         return await require_owner(context, session, bearer)
 
 
-async def require_detached_company(context: Context, bearer: CompanyBearer) -> DeliveryCompany:
+async def require_detached_company(context: Context, bearer: CompanyBearer) -> CompanyActor:
     async with context.session_factory.begin() as session:
         return await require_company(session, bearer)
 
@@ -116,4 +120,4 @@ async def require_detached_company(context: Context, bearer: CompanyBearer) -> D
 DetachedAccountCaller = Annotated[SignedInAccount, Depends(require_detached_account)]
 DetachedMerchantCaller = Annotated[BusinessActor, Depends(require_detached_merchant)]
 DetachedOwnerCaller = Annotated[BusinessActor, Depends(require_detached_owner)]
-DetachedCompanyCaller = Annotated[DeliveryCompany, Depends(require_detached_company)]
+DetachedCompanyCaller = Annotated[CompanyActor, Depends(require_detached_company)]

@@ -3,6 +3,7 @@
 import hashlib
 import secrets
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -11,6 +12,7 @@ from app.core.errors import UnauthenticatedError
 
 JWT_ALGORITHM = "HS256"
 KEY_BYTE_COUNT = 32
+TOKEN_CACHE_SIZE = 10_000
 
 
 class SessionTokenCodec:
@@ -18,11 +20,13 @@ class SessionTokenCodec:
 
     def __init__(self, secret: str) -> None:
         self._key = jwt.Key.load(secret, JWT_ALGORITHM)
+        # Only the signature check is cached. Expiry and revocation are read from the row each time.
+        self.decode_token = lru_cache(TOKEN_CACHE_SIZE)(self._decode_token)
 
     def encode_token(self, sign_in_id: UUID, expires_at: datetime) -> str:
         return jwt.encode({"sub": str(sign_in_id), "exp": expires_at}, self._key, JWT_ALGORITHM)
 
-    def decode_token(self, token: str) -> UUID:
+    def _decode_token(self, token: str) -> UUID:
         try:
             # Expiry is checked on the row, against the injected clock.
             claims = jwt.decode(token, self._key, [JWT_ALGORITHM], {"verify_exp": False})

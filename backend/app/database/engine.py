@@ -1,5 +1,8 @@
 """The connection pool and its sessions."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -24,6 +27,26 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     )
 
 
-def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+def create_session_factory(engine: AsyncEngine, **execution_options: str) -> SessionFactory:
     # With close_resets_only=False, use of a closed session raises instead of leaking a connection.
-    return async_sessionmaker(engine, expire_on_commit=False, close_resets_only=False)
+    return async_sessionmaker(
+        engine, expire_on_commit=False, close_resets_only=False, execution_options=execution_options
+    )
+
+
+@asynccontextmanager
+async def use_custom_plans(session: AsyncSession) -> AsyncIterator[None]:
+    """Send statements unprepared, so that PostgreSQL plans each for its parameter values.
+
+    A prepared statement can switch to one generic plan, which suits a common search term or a
+    rare one but never both.
+    """
+    connection = await session.connection()
+    driver_connection = (await connection.get_raw_connection()).driver_connection
+    assert driver_connection is not None
+    prepare_threshold = driver_connection.prepare_threshold
+    driver_connection.prepare_threshold = None
+    try:
+        yield
+    finally:
+        driver_connection.prepare_threshold = prepare_threshold

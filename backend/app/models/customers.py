@@ -6,7 +6,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from app.database.table_base import BusinessForeignKey, RandomPrimaryKey, TableBase
-from app.database.text_search import create_search_index
+from app.database.text_search import create_search_indexes
 from app.models.addresses import AddressColumns
 
 
@@ -16,7 +16,7 @@ class Customer(AddressColumns, TableBase):
         UniqueConstraint("business_id", "id"),
         UniqueConstraint("business_id", "phone"),
         Index(None, "business_id", "last_used_at", "id"),
-        create_search_index(),
+        *create_search_indexes("customers"),
     )
 
     id: Mapped[RandomPrimaryKey]

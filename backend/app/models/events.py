@@ -4,11 +4,11 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.enums import OrderStatus
 from app.database.table_base import RandomPrimaryKey, TableBase
-from app.models.orders import Order, create_order_foreign_key
+from app.models.orders import create_order_foreign_key
 
 
 class StatusEvent(TableBase):
@@ -29,9 +29,6 @@ class StatusEvent(TableBase):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     actor: Mapped[str]
-
-    # Makes a flush insert a new order before its event.
-    order: Mapped[Order] = relationship(lazy="raise")
 
 
 class CourierPosition(TableBase):

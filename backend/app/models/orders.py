@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.enums import CancelReason, OrderSource, OrderStatus, OrderTab, PackageSize, Vehicle
 from app.database.table_base import BusinessForeignKey, RandomPrimaryKey, TableBase
-from app.database.text_search import create_search_index
+from app.database.text_search import create_search_indexes
 from app.models.addresses import AddressColumns
 
 TAB_EXPRESSION = (
@@ -44,7 +44,7 @@ class Order(AddressColumns, TableBase):
         Index(None, "business_id", "created_at"),
         Index(None, "business_id", "updated_at", "id"),
         Index(None, "company_id", "updated_at", "id"),
-        create_search_index(),
+        *create_search_indexes("orders"),
     )
 
     id: Mapped[RandomPrimaryKey]

@@ -42,5 +42,4 @@ class WalletTransaction(TableBase):
     idempotency_key: Mapped[str | None]
     at: Mapped[datetime]
 
-    # Makes a flush insert a new order before its hold.
     order: Mapped[Order | None] = relationship(lazy="raise")

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import MemberRole
+from app.database.rows import RowValues, find_row
 from app.models.accounts import Account, SignInSession
 from app.models.businesses import Member
 
@@ -54,10 +54,9 @@ async def delete_account_row(session: AsyncSession, account_id: UUID) -> None:
 
 async def find_signed_in_account(
     session: AsyncSession, sign_in_id: UUID, now: datetime
-) -> Row[UUID, str, UUID, UUID, MemberRole] | None:
+) -> RowValues | None:
     """The member columns are null for an account that has no business."""
-    result = await session.execute(SELECT_SIGNED_IN_ACCOUNT, {"sign_in_id": sign_in_id, "now": now})
-    return result.one_or_none()
+    return await find_row(session, SELECT_SIGNED_IN_ACCOUNT, {"sign_in_id": sign_in_id, "now": now})
 
 
 async def delete_sign_in(session: AsyncSession, sign_in_id: UUID) -> None:

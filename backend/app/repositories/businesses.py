@@ -7,6 +7,7 @@ from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
+from app.database.rows import find_row
 from app.models.businesses import Business, Member
 from app.models.orders import Order
 
@@ -16,7 +17,7 @@ LOCK_BUSINESS = (
     select(Business).with_for_update(key_share=True).execution_options(populate_existing=True)
 )
 LOCK_BUSINESS_BY_ID = LOCK_BUSINESS.where(Business.id == bindparam("business_id"))
-LOCK_BUSINESS_BY_ORDER_ID = LOCK_BUSINESS.where(
+LOCK_BUSINESS_BY_ORDER_ID = LOCK_BUSINESS.with_only_columns(Business.id).where(
     Business.id
     == select(Order.business_id).where(Order.id == bindparam("order_id")).scalar_subquery()
 )
@@ -29,15 +30,17 @@ async def lock_business(session: AsyncSession, business_id: UUID) -> Business:
     return business
 
 
-async def lock_business_of_order(session: AsyncSession, order_id: UUID) -> Business:
-    business = await session.scalar(LOCK_BUSINESS_BY_ORDER_ID, {"order_id": order_id})
-    if business is None:
+async def lock_business_of_order(session: AsyncSession, order_id: UUID) -> UUID:
+    row = await find_row(session, LOCK_BUSINESS_BY_ORDER_ID, {"order_id": order_id})
+    if row is None:
         raise RecordNotFoundError(f"order_id={order_id} does not exist")
-    return business
+    business_id: UUID = row["id"]
+    return business_id
 
 
 async def read_business(session: AsyncSession, business_id: UUID) -> Business:
-    return await session.get_one(Business, business_id)
+    # save_transition changes the row without updating an instance that the session holds.
+    return await session.get_one(Business, business_id, populate_existing=True)
 
 
 async def find_membership(session: AsyncSession, account_id: UUID) -> Row[Member, Business] | None:

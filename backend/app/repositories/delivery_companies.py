@@ -6,11 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
+from app.database.rows import RowValues, find_row
 from app.models.delivery_companies import DeliveryCompany
 
-SELECT_COMPANY_BY_KEY = select(DeliveryCompany).where(
-    DeliveryCompany.key_hash == bindparam("key_hash")
-)
+SELECT_COMPANY_BY_KEY = select(
+    DeliveryCompany.id, DeliveryCompany.name, DeliveryCompany.is_suspended
+).where(DeliveryCompany.key_hash == bindparam("key_hash"))
 
 
 async def insert_company(
@@ -25,8 +26,8 @@ async def insert_company(
     )
 
 
-async def find_company_by_key_hash(session: AsyncSession, key_hash: str) -> DeliveryCompany | None:
-    return await session.scalar(SELECT_COMPANY_BY_KEY, {"key_hash": key_hash})
+async def find_company_by_key_hash(session: AsyncSession, key_hash: str) -> RowValues | None:
+    return await find_row(session, SELECT_COMPANY_BY_KEY, {"key_hash": key_hash})
 
 
 async def read_company(session: AsyncSession, id_or_name: str) -> DeliveryCompany:

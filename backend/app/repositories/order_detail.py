@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
+from app.database.rows import build_json_text, find_row
 from app.models.attachments import Attachment
 from app.models.events import CourierPosition, StatusEvent
 from app.models.orders import Order
@@ -25,19 +26,22 @@ SELECT_ATTACHMENTS = select(
         func.json_build_array(),
     )
 ).where(Attachment.business_id == Order.business_id, Attachment.order_id == Order.id)
-SELECT_ORDER_DETAIL = select(
+DETAIL_JSON = build_json_text(
     *Order.get_columns(OrderDetail.model_fields),
     SELECT_TIMELINE.label("events"),
     SELECT_POSITION.label("courier_position"),
     SELECT_ATTACHMENTS.label("attachments"),
-).where(Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id"))
+)
+SELECT_ORDER_DETAIL = select(DETAIL_JSON.label("detail_json")).where(
+    Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id")
+)
 
 
 async def read_order_detail(
     session: AsyncSession, business_id: UUID, order_id: UUID
 ) -> OrderDetail:
     parameters = {"business_id": business_id, "order_id": order_id}
-    row = (await session.execute(SELECT_ORDER_DETAIL, parameters)).one_or_none()
+    row = await find_row(session, SELECT_ORDER_DETAIL, parameters)
     if row is None:
         raise RecordNotFoundError(f"order_id={order_id} does not exist")
-    return OrderDetail.model_validate(row)
+    return OrderDetail.model_validate_json(row["detail_json"])

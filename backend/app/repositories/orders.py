@@ -1,20 +1,48 @@
-"""Single orders, read as ORM instances for a write."""
+"""Single orders, and the state that a write to one depends on."""
 
 from collections.abc import Sequence
 from datetime import datetime
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, literal, select
+from sqlalchemy import ColumnElement, bindparam, exists, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.enums import OrderStatus, OrderTab
 from app.core.errors import RecordNotFoundError
-from app.models.businesses import Business
+from app.database.rows import find_row, read_rows
 from app.models.orders import Order
 from app.repositories.businesses import lock_business_of_order
 
+
+class OrderState(NamedTuple):
+    """The columns that decide whether a status change is allowed, and what it costs."""
+
+    id: UUID
+    business_id: UUID
+    number: int
+    status: OrderStatus
+    tab: OrderTab
+    expires_at: datetime
+    fee_kwd: Decimal
+    company_id: UUID | None
+
+
+class OrderRequest(NamedTuple):
+    order_id: UUID
+    request_hash: str
+
+
+STATE_COLUMNS = Order.get_columns(OrderState._fields)
+INSERT_ORDER = insert(Order).returning(*STATE_COLUMNS)
 SELECT_ORDER = select(Order).where(
     Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id")
+)
+SELECT_ORDER_STATE = SELECT_ORDER.with_only_columns(*STATE_COLUMNS)
+SELECT_ORDER_REQUEST = select(Order.id.label("order_id"), Order.request_hash).where(
+    Order.business_id == bindparam("business_id"),
+    Order.idempotency_key == bindparam("idempotency_key"),
 )
 
 
@@ -30,20 +58,31 @@ async def read_order(session: AsyncSession, business_id: UUID, order_id: UUID) -
     return order
 
 
-async def lock_order(session: AsyncSession, order_id: UUID) -> tuple[Business, Order]:
+async def read_order_state(session: AsyncSession, business_id: UUID, order_id: UUID) -> OrderState:
+    parameters = {"business_id": business_id, "order_id": order_id}
+    row = await find_row(session, SELECT_ORDER_STATE, parameters)
+    if row is None:
+        raise RecordNotFoundError(f"order_id={order_id} does not exist")
+    return OrderState(**row)
+
+
+async def lock_order(session: AsyncSession, order_id: UUID) -> OrderState:
     """Lock the business of any order, then read the order. For callers outside a business."""
-    business = await lock_business_of_order(session, order_id)
-    return business, await read_order(session, business.id, order_id)
+    business_id = await lock_business_of_order(session, order_id)
+    return await read_order_state(session, business_id, order_id)
 
 
-async def find_order_by_idempotency_key(
+async def insert_order(session: AsyncSession, **values: object) -> OrderState:
+    [row] = await read_rows(session, INSERT_ORDER, values)
+    return OrderState(**row)
+
+
+async def find_order_request(
     session: AsyncSession, business_id: UUID, idempotency_key: str
-) -> Order | None:
-    return await session.scalar(
-        select(Order).where(
-            Order.business_id == business_id, Order.idempotency_key == idempotency_key
-        )
-    )
+) -> OrderRequest | None:
+    parameters = {"business_id": business_id, "idempotency_key": idempotency_key}
+    row = await find_row(session, SELECT_ORDER_REQUEST, parameters)
+    return OrderRequest(**row) if row else None
 
 
 async def has_active_order(

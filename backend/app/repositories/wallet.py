@@ -19,15 +19,6 @@ from app.schemas.pagination import CursorQuery
 from app.schemas.wallet import DailySpend, MonthlySpend, TransactionResponse
 
 
-async def read_hold(session: AsyncSession, business_id: UUID, order_id: UUID) -> WalletTransaction:
-    statement = select(WalletTransaction).where(
-        WalletTransaction.business_id == business_id,
-        WalletTransaction.order_id == order_id,
-        WalletTransaction.type == TransactionType.HOLD,
-    )
-    return (await session.scalars(statement)).one()
-
-
 async def has_refund(session: AsyncSession, business_id: UUID, order_id: UUID) -> bool:
     statement = select(WalletTransaction.id).filter_by(
         business_id=business_id, order_id=order_id, type=TransactionType.REFUND

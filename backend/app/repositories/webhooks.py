@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, case, select
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import WebhookEvent
 from app.core.errors import RecordNotFoundError
 from app.models.webhooks import Webhook, WebhookDelivery, WebhookMessage
 from app.repositories.time_pages import read_time_page
@@ -14,11 +13,6 @@ from app.schemas.base import Page
 from app.schemas.pagination import CursorQuery
 from app.schemas.webhooks import WebhookDeliveryResponse
 
-SELECT_SUBSCRIBER_IDS = select(Webhook.id).where(
-    Webhook.business_id == bindparam("business_id"),
-    Webhook.active,
-    bindparam("event") == any_(Webhook.events),
-)
 IS_LATEST_ATTEMPT = WebhookDelivery.attempt == WebhookMessage.attempt_count
 SELECT_DELIVERIES = select(
     WebhookDelivery.__table__,
@@ -39,13 +33,6 @@ async def read_webhook(session: AsyncSession, business_id: UUID, webhook_id: UUI
     if webhook is None:
         raise RecordNotFoundError(f"webhook_id={webhook_id} does not exist")
     return webhook
-
-
-async def read_subscriber_ids(
-    session: AsyncSession, business_id: UUID, event: WebhookEvent
-) -> Sequence[UUID]:
-    parameters = {"business_id": business_id, "event": event.value}
-    return (await session.scalars(SELECT_SUBSCRIBER_IDS, parameters)).all()
 
 
 async def read_delivery_page(

@@ -9,9 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.credentials import compute_sha256
 from app.core.enums import MemberRole, OrderSource
 from app.core.errors import BusinessRequiredError, CompanySuspendedError, UnauthenticatedError
-from app.models.delivery_companies import DeliveryCompany
 from app.repositories.accounts import find_signed_in_account
-from app.repositories.api_tokens import find_valid_token
+from app.repositories.api_tokens import find_valid_token, mark_token_used
 from app.repositories.delivery_companies import find_company_by_key_hash
 from app.services.api_tokens import API_TOKEN_PREFIX
 from app.services.context import ServerContext
@@ -32,6 +31,12 @@ class BusinessActor:
 
 
 @dataclass(frozen=True)
+class CompanyActor:
+    id: UUID
+    name: str
+
+
+@dataclass(frozen=True)
 class SignedInAccount:
     id: UUID
     email: str
@@ -47,10 +52,12 @@ async def authenticate_account(
     if row is None:
         raise UnauthenticatedError("the sign-in token has expired or was revoked")
     member = None
-    if row.member_id is not None:
-        is_owner = row.role is MemberRole.OWNER
-        member = BusinessActor(row.member_id, row.business_id, row.email, OrderSource.APP, is_owner)
-    return SignedInAccount(row.id, row.email, sign_in_id, member)
+    if row["member_id"] is not None:
+        is_owner = row["role"] is MemberRole.OWNER
+        member = BusinessActor(
+            row["member_id"], row["business_id"], row["email"], OrderSource.APP, is_owner
+        )
+    return SignedInAccount(row["id"], row["email"], sign_in_id, member)
 
 
 async def authenticate_member(
@@ -71,23 +78,22 @@ async def authenticate_merchant(
 
 
 async def authenticate_api_token(context: ServerContext, token: str) -> BusinessActor:
-    """Uses its own transaction, before the request's starts, so that a failed request counts."""
+    """Counts the request outside the request's transaction, so that a failed one counts too."""
     now = context.clock()
-    async with context.session_factory.begin() as session:
-        record = await find_valid_token(session, compute_sha256(token))
-        if record is None:
+    async with context.autocommit_session_factory.begin() as session:
+        row = await find_valid_token(session, compute_sha256(token))
+        if row is None:
             raise UnauthenticatedError("the API token does not exist or was revoked")
-        if await count_attempt(session, API_TOKEN_LIMIT, str(record.id), now) == 1:
-            record.last_used_at = now
-    return BusinessActor(
-        record.id, record.business_id, record.name, OrderSource.API, is_owner=False
-    )
+        actor = BusinessActor(**row, source=OrderSource.API, is_owner=False)
+        if await count_attempt(session, API_TOKEN_LIMIT, str(actor.id), now) == 1:
+            await mark_token_used(session, actor.id, now)
+    return actor
 
 
-async def authenticate_company(session: AsyncSession, key: str) -> DeliveryCompany:
-    company = await find_company_by_key_hash(session, compute_sha256(key))
-    if company is None:
+async def authenticate_company(session: AsyncSession, key: str) -> CompanyActor:
+    row = await find_company_by_key_hash(session, compute_sha256(key))
+    if row is None:
         raise UnauthenticatedError("bearer token is not a delivery company's key")
-    if company.is_suspended:
-        raise CompanySuspendedError(f"company_id={company.id} is suspended")
-    return company
+    if row["is_suspended"]:
+        raise CompanySuspendedError(f"company_id={row['id']} is suspended")
+    return CompanyActor(row["id"], row["name"])

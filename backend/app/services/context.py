@@ -34,6 +34,15 @@ class ServerContext:
     def session_factory(self) -> SessionFactory:
         return create_session_factory(self.engine)
 
+    @cached_property
+    def autocommit_session_factory(self) -> SessionFactory:
+        """Sessions on the same pool that send no BEGIN and COMMIT, which saves two round trips.
+
+        Reads return the same rows as in a transaction, because under READ COMMITTED each
+        statement takes its own snapshot either way.
+        """
+        return create_session_factory(self.engine, isolation_level="AUTOCOMMIT")
+
     async def close_connections(self) -> None:
         await self.payment_gateway.close_connections()
         await self.webhook_sender.close_connections()

@@ -7,21 +7,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.enums import OrderStatus, OrderTab
 from app.core.errors import OrderEndedError, OrderTakenError, StatusSkippedError
-from app.models.delivery_companies import DeliveryCompany
 from app.models.events import CourierPosition
 from app.models.orders import Order
 from app.repositories.businesses import lock_business_of_order
 from app.repositories.company_orders import read_assigned_order
 from app.repositories.events import notify_business_change
-from app.repositories.orders import lock_order
+from app.repositories.order_transitions import StatusChange
+from app.repositories.orders import OrderState, lock_order, read_order
 from app.schemas.delivery_companies import (
+    AssignedOrder,
     CourierEventInput,
     CourierEventResult,
     DriverInput,
     PositionInput,
 )
-from app.services.order_transitions import ABORTED_STATUSES, POSITION_STATUSES, transition_order
+from app.services.callers import CompanyActor
+from app.services.order_transitions import POSITION_STATUSES, transition_order
 
+ABORTED_STATUSES = (OrderStatus.CANCELLED, OrderStatus.EXPIRED)
 DELIVERY_SEQUENCE = (
     OrderStatus.BROADCAST,
     OrderStatus.ACCEPTED,
@@ -33,19 +36,20 @@ DELIVERY_SEQUENCE = (
 
 async def apply_courier_event(
     session: AsyncSession,
-    company: DeliveryCompany,
+    company: CompanyActor,
     order_id: UUID,
     event: CourierEventInput,
     now: datetime,
 ) -> CourierEventResult:
     """Apply the next status, ignore a repeated or earlier one, and refuse one that skips."""
-    business, order = await lock_order(session, order_id)
+    order = await lock_order(session, order_id)
     check_company_may_report(company, order, now)
 
     next_index = DELIVERY_SEQUENCE.index(order.status) + 1
     event_index = DELIVERY_SEQUENCE.index(event.status)
     if event_index < next_index:
-        return CourierEventResult(is_applied=False, order=order)
+        unchanged_order = await read_order(session, order.business_id, order.id)
+        return CourierEventResult(is_applied=False, order=unchanged_order)
     if event_index > next_index:
         expected_status = DELIVERY_SEQUENCE[next_index]
         raise StatusSkippedError(
@@ -53,43 +57,40 @@ async def apply_courier_event(
             details={"current_status": order.status, "expected_status": expected_status},
         )
 
-    if event.status in POSITION_STATUSES and event.lat is not None and event.lng is not None:
-        await save_position(session, order, PositionInput(lat=event.lat, lng=event.lng), now)
-    order.company_id = company.id
-    order.company_name = company.name
-    order.driver_name = event.driver_name or order.driver_name
-    order.driver_phone = event.driver_phone or order.driver_phone
-    await transition_order(
-        session,
-        business,
-        order,
+    change = StatusChange(
         event.status,
         actor=f"company:{company.id}",
-        now=now,
+        at=now,
         lat=event.lat,
         lng=event.lng,
+        company_id=company.id,
+        company_name=company.name,
+        driver_name=event.driver_name,
+        driver_phone=event.driver_phone,
     )
-    return CourierEventResult(is_applied=True, order=order)
+    transition = await transition_order(session, order, change)
+    changed_order = AssignedOrder.model_validate_json(transition.order_json)
+    return CourierEventResult(is_applied=True, order=changed_order)
 
 
 async def report_position(
     session: AsyncSession,
-    company: DeliveryCompany,
+    company: CompanyActor,
     order_id: UUID,
     position: PositionInput,
     now: datetime,
 ) -> None:
     """Store the latest point. Outside picked_up and in_transit it is discarded."""
-    business, order = await lock_order(session, order_id)
+    order = await lock_order(session, order_id)
     check_company_may_report(company, order, now)
     if order.status in POSITION_STATUSES:
         await save_position(session, order, position, now)
-        await notify_business_change(session, business.id)
+        await notify_business_change(session, order.business_id)
 
 
 async def change_driver(
     session: AsyncSession,
-    company: DeliveryCompany,
+    company: CompanyActor,
     order_id: UUID,
     driver: DriverInput,
     now: datetime,
@@ -106,7 +107,7 @@ async def change_driver(
     return order
 
 
-def check_company_may_report(company: DeliveryCompany, order: Order, now: datetime) -> None:
+def check_company_may_report(company: CompanyActor, order: OrderState, now: datetime) -> None:
     if order.company_id not in (None, company.id):
         raise OrderTakenError(f"order_id={order.id} was accepted by another delivery company")
     is_overdue = order.status is OrderStatus.BROADCAST and order.expires_at <= now
@@ -118,7 +119,7 @@ def check_company_may_report(company: DeliveryCompany, order: Order, now: dateti
 
 
 async def save_position(
-    session: AsyncSession, order: Order, position: PositionInput, now: datetime
+    session: AsyncSession, order: OrderState, position: PositionInput, now: datetime
 ) -> None:
     await session.merge(
         CourierPosition(

@@ -10,7 +10,12 @@ from app.core.errors import InvalidFieldsError
 from app.database.text_search import build_search_text
 from app.models.customers import Customer
 from app.repositories.businesses import lock_business
-from app.repositories.customers import find_customer_by_phone, read_customer
+from app.repositories.customers import (
+    find_customer_by_phone,
+    mark_customer_used,
+    mark_customer_used_by_phone,
+    read_customer,
+)
 from app.schemas.addresses import AddressInput
 from app.schemas.customers import CustomerInput
 from app.schemas.orders import OrderInput
@@ -49,16 +54,12 @@ async def link_order_customer(
     session: AsyncSession, business_id: UUID, body: OrderInput, now: datetime
 ) -> UUID | None:
     """Return the id of a new order's saved customer, if any. The business must be locked."""
-    customer: Customer | None
     if body.customer_id:
-        customer = await read_customer(session, business_id, body.customer_id)
-    else:
-        customer = await find_customer_by_phone(session, business_id, body.customer_phone)
-    if customer:
-        customer.last_used_at = now
-        return customer.id
-    if not body.save_customer:
-        return None
+        await mark_customer_used(session, business_id, body.customer_id, now)
+        return body.customer_id
+    customer_id = await mark_customer_used_by_phone(session, business_id, body.customer_phone, now)
+    if customer_id or not body.save_customer:
+        return customer_id
     customer_input = CustomerInput(
         **body.model_dump(include=set(AddressInput.model_fields)),
         name=body.customer_name,

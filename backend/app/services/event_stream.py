@@ -7,10 +7,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.repositories.businesses import read_business
-from app.repositories.courier_positions import read_positions
-from app.repositories.events import read_event_range
-from app.schemas.events import EventBatch, OrderEvent, StreamSubscription
+from app.repositories.events import read_empty_batch, read_event_range
+from app.schemas.events import EventBatch, StreamSubscription
 from app.schemas.orders import PositionResponse
 from app.services.callers import authenticate_member
 from app.services.context import ServerContext
@@ -23,23 +21,13 @@ async def read_event_batch(
     session: AsyncSession, business_id: UUID, after_sequence: int | None
 ) -> EventBatch:
     """With after_sequence=None, return no events, only the sequence to continue from."""
-    business = await read_business(session, business_id)
-    latest_sequence = business.last_event_sequence
-    items = []
-    if after_sequence is not None and after_sequence < latest_sequence:
-        last_sequence = min(latest_sequence, after_sequence + MAX_BATCH_SIZE)
-        rows = await read_event_range(session, business_id, after_sequence + 1, last_sequence)
-        items = [
-            OrderEvent(sequence=event.sequence, status=event.status, at=event.at, order=order)
-            for event, order in rows
-        ]
-    positions = await read_positions(session, business_id)
-    return EventBatch(
-        items=items,
-        latest_sequence=latest_sequence,
-        positions=positions,
-        balance_kwd=business.balance_kwd,
-    )
+    batch = await read_empty_batch(session, business_id)
+    if after_sequence is not None and after_sequence < batch.latest_sequence:
+        last_sequence = min(batch.latest_sequence, after_sequence + MAX_BATCH_SIZE)
+        batch.items = await read_event_range(
+            session, business_id, after_sequence + 1, last_sequence
+        )
+    return batch
 
 
 async def stream_event_batches(
@@ -50,7 +38,7 @@ async def stream_event_batches(
     Each batch checks the token again, so a revoked member's stream ends with an error. A batch
     holds only the positions that changed. No database connection is held between batches.
     """
-    async with context.session_factory.begin() as session:
+    async with context.autocommit_session_factory.begin() as session:
         member = await authenticate_member(context, session, subscription.access_token)
     cursor = subscription.after_sequence
     previous_positions: list[PositionResponse] = []
@@ -58,7 +46,7 @@ async def stream_event_batches(
     with context.change_listener.subscribe_to_business(member.business_id) as change_signal:
         while True:
             change_signal.clear()
-            async with context.session_factory.begin() as session:
+            async with context.autocommit_session_factory.begin() as session:
                 await authenticate_member(context, session, subscription.access_token)
                 batch = await read_event_batch(session, member.business_id, cursor)
             changed_positions = [item for item in batch.positions if item not in previous_positions]

@@ -1,49 +1,46 @@
-"""Every change to a wallet. Each function takes the locked business and updates its totals."""
+"""Every change to a wallet. Each writes its rows and the totals together, under the lock."""
 
 from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import TransactionState, TransactionType
+from app.core.enums import OrderStatus, TransactionState, TransactionType
 from app.core.errors import InsufficientBalanceError
 from app.models.businesses import Business
-from app.models.orders import Order
 from app.models.wallet import WalletTransaction
 from app.repositories.events import notify_business_change
-from app.repositories.wallet import read_hold
+from app.repositories.order_transitions import LedgerChange
+from app.repositories.orders import OrderState
+from app.repositories.transition_statements import (
+    CHARGE_HOLD,
+    CLOSE_HOLD,
+    INSERT_HOLD,
+    INSERT_RELEASE,
+)
 
 
-def open_hold(session: AsyncSession, business: Business, order: Order, now: datetime) -> None:
-    if business.available_kwd < order.fee_kwd:
+def check_available_balance(business: Business, fee_kwd: Decimal) -> None:
+    if business.available_kwd < fee_kwd:
         raise InsufficientBalanceError(
-            f"available_kwd={business.available_kwd} is less than fee_kwd={order.fee_kwd}"
+            f"available_kwd={business.available_kwd} is less than fee_kwd={fee_kwd}"
         )
-    hold = build_order_transaction(order, TransactionType.HOLD, -order.fee_kwd, now)
-    hold.state = TransactionState.PENDING
-    session.add(hold)
-    business.held_kwd += order.fee_kwd
 
 
-async def charge_hold(
-    session: AsyncSession, business: Business, order: Order, now: datetime
-) -> None:
-    hold = await read_hold(session, business.id, order.id)
-    hold.type = TransactionType.CHARGE
-    hold.state = TransactionState.DONE
-    hold.at = now
-    business.held_kwd -= order.fee_kwd
-    business.balance_kwd -= order.fee_kwd
-
-
-async def release_hold(
-    session: AsyncSession, business: Business, order: Order, now: datetime
-) -> None:
-    """Close the hold and offset it with a release, so that the done rows sum to the balance."""
-    hold = await read_hold(session, business.id, order.id)
-    hold.state = TransactionState.DONE
-    session.add(build_order_transaction(order, TransactionType.RELEASE, order.fee_kwd, now))
-    business.held_kwd -= order.fee_kwd
+def build_ledger_change(status: OrderStatus, fee_kwd: Decimal) -> LedgerChange:
+    """Return what happens to the wallet when an order enters `status`."""
+    match status:
+        case OrderStatus.BROADCAST:
+            return LedgerChange((INSERT_HOLD,), held_change_kwd=fee_kwd)
+        case OrderStatus.DELIVERED:
+            return LedgerChange(
+                (CHARGE_HOLD,), held_change_kwd=-fee_kwd, balance_change_kwd=-fee_kwd
+            )
+        case OrderStatus.CANCELLED | OrderStatus.EXPIRED:
+            # The release offsets the closed hold, so that the done rows sum to the balance.
+            return LedgerChange((CLOSE_HOLD, INSERT_RELEASE), held_change_kwd=-fee_kwd)
+        case _:
+            return LedgerChange()
 
 
 async def credit_top_up(
@@ -56,21 +53,17 @@ async def credit_top_up(
 
 
 async def credit_refund(
-    session: AsyncSession, business: Business, order: Order, now: datetime
+    session: AsyncSession, business: Business, order: OrderState, now: datetime
 ) -> None:
-    session.add(build_order_transaction(order, TransactionType.REFUND, order.fee_kwd, now))
+    session.add(
+        WalletTransaction(
+            business_id=business.id,
+            order_id=order.id,
+            type=TransactionType.REFUND,
+            state=TransactionState.DONE,
+            amount_kwd=order.fee_kwd,
+            at=now,
+        )
+    )
     business.balance_kwd += order.fee_kwd
     await notify_business_change(session, business.id)
-
-
-def build_order_transaction(
-    order: Order, transaction_type: TransactionType, amount_kwd: Decimal, now: datetime
-) -> WalletTransaction:
-    return WalletTransaction(
-        business_id=order.business_id,
-        order_id=order.id,
-        type=transaction_type,
-        state=TransactionState.DONE,
-        amount_kwd=amount_kwd,
-        at=now,
-    )

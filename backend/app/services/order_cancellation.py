@@ -7,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.enums import CancelReason, OrderStatus, OrderTab
 from app.core.errors import OrderEndedError, OrderNotCancellableError
-from app.models.orders import Order
 from app.repositories.businesses import lock_business
-from app.repositories.orders import lock_order, read_order
+from app.repositories.order_transitions import StatusChange
+from app.repositories.orders import lock_order, read_order_state
+from app.schemas.orders import OrderResponse
 from app.services.callers import BusinessActor
 from app.services.order_transitions import transition_order
 
@@ -21,7 +22,7 @@ async def cancel_order_as_merchant(
 ) -> None:
     """Cancel an order. Repeating the call changes nothing, so a lost response can be retried."""
     business = await lock_business(session, actor.business_id)
-    order = await read_order(session, business.id, order_id)
+    order = await read_order_state(session, business.id, order_id)
     if order.status is OrderStatus.CANCELLED:
         return
     if order.status not in MERCHANT_CANCELLABLE_STATUSES:
@@ -29,29 +30,29 @@ async def cancel_order_as_merchant(
             f"order_id={order.id} has status={order.status}, expected broadcast or accepted",
             details={"current_status": order.status},
         )
-    order.cancel_reason = CancelReason.MERCHANT_CANCELLED
-    await transition_order(
-        session, business, order, OrderStatus.CANCELLED, actor=f"merchant:{actor.id}", now=now
+    change = StatusChange(
+        OrderStatus.CANCELLED,
+        actor=f"merchant:{actor.id}",
+        at=now,
+        cancel_reason=CancelReason.MERCHANT_CANCELLED,
     )
+    await transition_order(session, order, change)
 
 
 async def cancel_order_as_operator(
     session: AsyncSession, order_id: UUID, reason: CancelReason, now: datetime
-) -> Order:
-    business, order = await lock_order(session, order_id)
+) -> OrderResponse:
+    order = await lock_order(session, order_id)
     if order.tab is not OrderTab.ACTIVE:
         raise OrderEndedError(f"order_id={order_id} has already ended with status={order.status}")
-    order.cancel_reason = reason
-    await transition_order(
-        session, business, order, OrderStatus.CANCELLED, actor="operator", now=now
-    )
-    return order
+    change = StatusChange(OrderStatus.CANCELLED, actor="operator", at=now, cancel_reason=reason)
+    transition = await transition_order(session, order, change)
+    return OrderResponse.model_validate_json(transition.order_json)
 
 
 async def expire_order(session: AsyncSession, order_id: UUID, now: datetime) -> None:
     """Expire an overdue order, unless another transaction has changed its status first."""
-    business, order = await lock_order(session, order_id)
+    order = await lock_order(session, order_id)
     if order.status is OrderStatus.BROADCAST:
-        await transition_order(
-            session, business, order, OrderStatus.EXPIRED, actor="system", now=now
-        )
+        change = StatusChange(OrderStatus.EXPIRED, actor="system", at=now)
+        await transition_order(session, order, change)

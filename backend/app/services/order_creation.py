@@ -2,7 +2,7 @@
 
 import secrets
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,16 +12,18 @@ from app.core.errors import IdempotencyKeyReusedError, PickupRequiredError
 from app.core.money import ZERO_KWD
 from app.core.pricing import calculate_fee
 from app.database.text_search import build_search_text
-from app.models.orders import Order
 from app.models.pickup_locations import PickupLocation
 from app.repositories.businesses import lock_business
-from app.repositories.orders import find_order_by_idempotency_key
+from app.repositories.order_detail import read_order_detail
+from app.repositories.order_transitions import StatusChange
+from app.repositories.orders import OrderRequest, find_order_request, insert_order
 from app.repositories.pickup_locations import find_default_pickup, read_pickup_location
-from app.schemas.orders import OrderInput
+from app.schemas.orders import OrderDetail, OrderInput, OrderResponse, TimelineEntry
 from app.schemas.pickup_locations import PickupDetails
 from app.services.callers import BusinessActor
 from app.services.context import ServerContext
 from app.services.customers import link_order_customer
+from app.services.ledger import check_available_balance
 from app.services.order_transitions import transition_order
 
 BROADCAST_LIFETIME = timedelta(minutes=30)
@@ -35,26 +37,27 @@ async def submit_order(
     actor: BusinessActor,
     body: OrderInput,
     idempotency_key: str | None,
-) -> Order:
+) -> OrderDetail:
     """Broadcast an order and hold its fee, or return the order that `idempotency_key` created."""
     business = await lock_business(session, actor.business_id)
     request_hash = compute_sha256(body.model_dump_json(exclude_defaults=True))
     if idempotency_key:
-        existing_order = await find_order_by_idempotency_key(session, business.id, idempotency_key)
-        if existing_order:
-            check_same_request(existing_order, request_hash)
-            return existing_order
+        earlier_request = await find_order_request(session, business.id, idempotency_key)
+        if earlier_request:
+            check_same_request(earlier_request, request_hash)
+            return await read_order_detail(session, business.id, earlier_request.order_id)
 
     now = context.clock()
     pickup = await resolve_pickup(session, business.id, body.pickup_id)
     customer_id = await link_order_customer(session, business.id, body, now)
+    fee_kwd = calculate_fee(body.vehicle, body.size)
+    check_available_balance(business, fee_kwd)
     tracking_token = secrets.token_hex(TRACKING_TOKEN_BYTE_COUNT)
-    business.last_order_number += 1
-    order = Order(
+    order = await insert_order(
+        session,
         **body.model_dump(exclude={"pickup_id", "customer_id", "save_customer", "cod_kwd"}),
-        id=uuid4(),
         business_id=business.id,
-        number=business.last_order_number,
+        number=business.last_order_number + 1,
         search_text=build_search_text(
             body.customer_name, body.customer_phone, body.external_reference
         ),
@@ -64,7 +67,9 @@ async def submit_order(
         pickup=PickupDetails.model_validate(pickup).model_dump(),
         customer_id=customer_id,
         cod_kwd=body.cod_kwd or ZERO_KWD,
-        fee_kwd=calculate_fee(body.vehicle, body.size),
+        fee_kwd=fee_kwd,
+        status=OrderStatus.BROADCAST,
+        status_changed_at=now,
         expires_at=now + BROADCAST_LIFETIME,
         source=actor.source,
         created_by=actor.id,
@@ -72,18 +77,25 @@ async def submit_order(
         idempotency_key=idempotency_key,
         request_hash=request_hash,
         created_at=now,
+        updated_at=now,
     )
-    await transition_order(
-        session, business, order, OrderStatus.BROADCAST, actor=f"merchant:{actor.id}", now=now
+    change = StatusChange(OrderStatus.BROADCAST, actor=f"merchant:{actor.id}", at=now)
+    transition = await transition_order(session, order, change)
+    new_order = OrderResponse.model_validate_json(transition.order_json)
+    first_event = TimelineEntry(
+        sequence=transition.sequence, status=change.status, at=new_order.created_at
     )
-    return order
+    return OrderDetail(
+        **vars(new_order), events=[first_event], courier_position=None, attachments=[]
+    )
 
 
-def check_same_request(order: Order, request_hash: str) -> None:
-    if order.request_hash != request_hash:
+def check_same_request(earlier_request: OrderRequest, request_hash: str) -> None:
+    if earlier_request.request_hash != request_hash:
+        order_id = earlier_request.order_id
         raise IdempotencyKeyReusedError(
-            f"Idempotency-Key already created order_id={order.id} from a different body",
-            details={"existing_id": str(order.id)},
+            f"Idempotency-Key already created order_id={order_id} from a different body",
+            details={"existing_id": str(order_id)},
         )
 
 

@@ -24,7 +24,7 @@ def build_example(schema: JsonObject, schemas_by_name: JsonObject) -> object:
         return schema["enum"][0]
     if "const" in schema:
         return schema["const"]
-    return FORMAT_EXAMPLES[schema.get("format", schema["type"])]
+    return FORMAT_EXAMPLES[schema.get("format") or schema["type"]]
 
 
 def build_field_example(schema: JsonObject, name: str, schemas_by_name: JsonObject) -> object:

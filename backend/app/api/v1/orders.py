@@ -55,8 +55,7 @@ async def create_order(
     idempotency_key: IdempotencyKey = None,
 ) -> OrderDetail:
     """Holds the fee in the wallet and offers the order to delivery companies for 30 minutes."""
-    order = await submit_order(context, session, actor, body, idempotency_key)
-    return await read_order_detail(session, actor.business_id, order.id)
+    return await submit_order(context, session, actor, body, idempotency_key)
 
 
 @router.get("/summary")
