@@ -31,10 +31,10 @@ async def test_order_detail_takes_2_statements(owner_client, order, count_statem
     assert await count_statements(owner_client.get(f"/orders/{order['id']}")) == 2
 
 
-async def test_order_creation_takes_7_statements(owner_client, count_statements):
+async def test_order_creation_takes_6_statements(owner_client, count_statements):
     request = owner_client.post("/orders", json=ORDER_BODY, headers={"Idempotency-Key": "key-1"})
 
-    assert await count_statements(request) == 7
+    assert await count_statements(request) == 6
 
 
 async def test_acceptance_takes_4_statements(company_client, order, count_statements):

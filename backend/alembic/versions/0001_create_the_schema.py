@@ -15,10 +15,12 @@ def upgrade() -> None:
     op.execute(
         """
         CREATE FUNCTION list_short_substrings(search_text text) RETURNS text[]
-        LANGUAGE sql IMMUTABLE STRICT
-        RETURN string_to_array(search_text, NULL) || ARRAY(
-            SELECT substr(search_text, generate_series(1, length(search_text) - 1), 2)
-        )
+        LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+        BEGIN
+            RETURN string_to_array(search_text, NULL) || ARRAY(
+                SELECT substr(search_text, generate_series(1, length(search_text) - 1), 2)
+            );
+        END $$
         """
     )
     op.create_table(

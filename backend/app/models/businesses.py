@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Numeric, UniqueConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.enums import BusinessType, MemberRole, MemberStatus
@@ -30,7 +31,7 @@ class Business(TableBase):
     last_order_number: Mapped[int] = mapped_column(default=0)
     last_event_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
 
-    @property
+    @hybrid_property
     def available_kwd(self) -> Decimal:
         return self.balance_kwd - self.held_kwd
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RecordNotFoundError
@@ -11,27 +11,41 @@ from app.database.rows import find_row
 from app.models.businesses import Business, Member
 from app.models.orders import Order
 
+# Each update of a row wakes all who wait for its lock, and any of them may win. An advisory lock,
+# taken first, admits them one at a time in the order of arrival.
+WAIT_IN_QUEUE = func.pg_advisory_xact_lock(func.uuid_hash(Business.id))
 # FOR NO KEY UPDATE. Under READ COMMITTED, only statements that start after the lock is granted
 # see the previous holder's writes, so callers read all other state after this statement.
 LOCK_BUSINESS = (
-    select(Business).with_for_update(key_share=True).execution_options(populate_existing=True)
+    select(Business, WAIT_IN_QUEUE)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
 )
 LOCK_BUSINESS_BY_ID = LOCK_BUSINESS.where(Business.id == bindparam("business_id"))
-LOCK_BUSINESS_BY_ORDER_ID = LOCK_BUSINESS.with_only_columns(Business.id).where(
+LOCK_ROW = LOCK_BUSINESS.with_only_columns(Business.id, WAIT_IN_QUEUE)
+LOCK_ROW_BY_ID = LOCK_ROW.where(Business.id == bindparam("business_id"))
+LOCK_ROW_BY_ORDER_ID = LOCK_ROW.where(
     Business.id
     == select(Order.business_id).where(Order.id == bindparam("order_id")).scalar_subquery()
 )
 
 
 async def lock_business(session: AsyncSession, business_id: UUID) -> Business:
-    business = await session.scalar(LOCK_BUSINESS_BY_ID, {"business_id": business_id})
+    parameters = {"business_id": business_id}
+    business: Business | None = await session.scalar(LOCK_BUSINESS_BY_ID, parameters)
     if business is None:
         raise RecordNotFoundError(f"business_id={business_id} does not exist")
     return business
 
 
+async def lock_business_row(session: AsyncSession, business_id: UUID) -> None:
+    """Take the same lock as lock_business, without the cost of loading an instance."""
+    if await find_row(session, LOCK_ROW_BY_ID, {"business_id": business_id}) is None:
+        raise RecordNotFoundError(f"business_id={business_id} does not exist")
+
+
 async def lock_business_of_order(session: AsyncSession, order_id: UUID) -> UUID:
-    row = await find_row(session, LOCK_BUSINESS_BY_ORDER_ID, {"order_id": order_id})
+    row = await find_row(session, LOCK_ROW_BY_ORDER_ID, {"order_id": order_id})
     if row is None:
         raise RecordNotFoundError(f"order_id={order_id} does not exist")
     business_id: UUID = row["id"]

@@ -17,6 +17,7 @@ from app.repositories.orders import OrderState
 from app.repositories.transition_statements import (
     INSERT_EVENT,
     PARAMETER_PREFIX,
+    SELECT_ORDER_JSON,
     SELECT_SUBSCRIBER_IDS,
     UPDATED_BUSINESS,
     UPDATED_ORDER,
@@ -58,9 +59,11 @@ class SavedTransition:
 
 
 @cache
-def build_transition_statement(writes: tuple[UpdateBase, ...]) -> Executable:
+def build_transition_statement(writes: tuple[UpdateBase, ...], *, is_new_order: bool) -> Executable:
+    # A new order was inserted with its status, so its row needs no update.
+    order_json = SELECT_ORDER_JSON if is_new_order else select(UPDATED_ORDER)
     return select(
-        select(UPDATED_ORDER).label("order_json"),
+        order_json.label("order_json"),
         UPDATED_BUSINESS.c.sequence,
         func.array(SELECT_SUBSCRIBER_IDS.scalar_subquery()).label("subscribed_webhook_ids"),
         build_change_notification(UPDATED_BUSINESS.c.id),
@@ -85,6 +88,8 @@ async def save_transition(
         "balance_change_kwd": ledger_change.balance_change_kwd,
     }
     parameters = {PARAMETER_PREFIX + name: value for name, value in values.items()}
-    statement = build_transition_statement(ledger_change.writes + position_writes)
+    statement = build_transition_statement(
+        ledger_change.writes + position_writes, is_new_order=change.status is OrderStatus.BROADCAST
+    )
     [row] = await read_rows(session, statement, parameters)
     return SavedTransition(row["order_json"], row["sequence"], row["subscribed_webhook_ids"])

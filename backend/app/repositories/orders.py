@@ -29,21 +29,12 @@ class OrderState(NamedTuple):
     company_id: UUID | None
 
 
-class OrderRequest(NamedTuple):
-    order_id: UUID
-    request_hash: str
-
-
 STATE_COLUMNS = Order.get_columns(OrderState._fields)
 INSERT_ORDER = insert(Order).returning(*STATE_COLUMNS)
 SELECT_ORDER = select(Order).where(
     Order.business_id == bindparam("business_id"), Order.id == bindparam("order_id")
 )
 SELECT_ORDER_STATE = SELECT_ORDER.with_only_columns(*STATE_COLUMNS)
-SELECT_ORDER_REQUEST = select(Order.id.label("order_id"), Order.request_hash).where(
-    Order.business_id == bindparam("business_id"),
-    Order.idempotency_key == bindparam("idempotency_key"),
-)
 
 
 def match_status(status: OrderStatus) -> ColumnElement[bool]:
@@ -75,14 +66,6 @@ async def lock_order(session: AsyncSession, order_id: UUID) -> OrderState:
 async def insert_order(session: AsyncSession, **values: object) -> OrderState:
     [row] = await read_rows(session, INSERT_ORDER, values)
     return OrderState(**row)
-
-
-async def find_order_request(
-    session: AsyncSession, business_id: UUID, idempotency_key: str
-) -> OrderRequest | None:
-    parameters = {"business_id": business_id, "idempotency_key": idempotency_key}
-    row = await find_row(session, SELECT_ORDER_REQUEST, parameters)
-    return OrderRequest(**row) if row else None
 
 
 async def has_active_order(

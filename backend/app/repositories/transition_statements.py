@@ -48,6 +48,8 @@ OPTIONAL_ORDER_COLUMNS = (
     Order.driver_phone,
 )
 
+ORDER_JSON = build_json_text(*Order.get_columns(OrderResponse.model_fields)).label("json")
+SELECT_ORDER_JSON = select(ORDER_JSON).where(Order.id == ORDER_ID)
 UPDATED_ORDER = (
     update(Order)
     .filter_by(business_id=BUSINESS_ID, id=ORDER_ID)
@@ -58,7 +60,7 @@ UPDATED_ORDER = (
             for column in OPTIONAL_ORDER_COLUMNS
         }
     )
-    .returning(build_json_text(*Order.get_columns(OrderResponse.model_fields)).label("json"))
+    .returning(ORDER_JSON)
     .cte("updated_order")
 )
 UPDATED_BUSINESS = (

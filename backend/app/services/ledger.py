@@ -20,10 +20,10 @@ from app.repositories.transition_statements import (
 )
 
 
-def check_available_balance(business: Business, fee_kwd: Decimal) -> None:
-    if business.available_kwd < fee_kwd:
+def check_available_balance(available_kwd: Decimal, fee_kwd: Decimal) -> None:
+    if available_kwd < fee_kwd:
         raise InsufficientBalanceError(
-            f"available_kwd={business.available_kwd} is less than fee_kwd={fee_kwd}"
+            f"available_kwd={available_kwd} is less than fee_kwd={fee_kwd}"
         )
 
 
