@@ -1,4 +1,4 @@
-export type RgbaImage = { width: number; height: number; data: Uint8ClampedArray<ArrayBuffer> };
+type RgbaImage = { width: number; height: number; data: Uint8ClampedArray<ArrayBuffer> };
 
 const INITIALIZE = [0x1b, 0x40];
 const FEED_LINES = [0x1b, 0x64];

@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import { nativeAccessTokenStorage } from '@/services/accessTokenStorage';
 import { createNativeAlertSound } from '@/services/alertSound';
 import { nativeLayoutDirection } from '@/services/layoutDirection';
+import { nativeLocalFiles } from '@/services/localFiles';
 import { nativePaymentBrowser } from '@/services/paymentBrowser';
 import type { Services } from '@/services/services';
 import { nativeSharing } from '@/services/sharing';
-import { createNativeUploadPart } from '@/services/uploadParts';
 import { fakeMap } from './fakeMap/fakeMap';
 import { fakePrinter } from './fakePrinter';
 import { fakePush } from './fakePush';
@@ -23,7 +23,7 @@ export function createExpoGoServices(): Services {
     paymentBrowser: nativePaymentBrowser,
     alertSound: createNativeAlertSound(),
     sharing: nativeSharing,
-    createUploadPart: createNativeUploadPart,
+    localFiles: nativeLocalFiles,
     push: fakePush,
     printer: fakePrinter,
     map: fakeMap,

@@ -13,6 +13,9 @@ const PHONE_BEHAVIOR_CSS = `
   textarea { field-sizing: content; }
   div:has(+ input[role=switch]) { background-color: white !important; }`;
 
+// html2canvas measures the text baseline with an image, which Tailwind's reset makes a block.
+const LABEL_CAPTURE_CSS = 'body > div > img { display: inline; }';
+
 // BottomSheetTextInput calls currentlyFocusedInput on blur, which react-native-web lacks.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 
@@ -36,7 +39,7 @@ export function BrowserPreview({ children }: { children: ReactNode }): ReactNode
       style={{ flex: 1, maxWidth: 480, marginHorizontal: 'auto', overflow: 'hidden' }}
       {...{ dir: document.dir }}
     >
-      <style>{PHONE_BEHAVIOR_CSS}</style>
+      <style>{PHONE_BEHAVIOR_CSS + LABEL_CAPTURE_CSS}</style>
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { showSuccessToast } from '@/components/toasts';
 import { i18n } from '@/i18n/i18n';
 import type { AlertSound } from '@/services/alertSound';
 import type { LayoutDirection } from '@/services/layoutDirection';
+import type { LocalFiles } from '@/services/localFiles';
 import type { PaymentBrowser } from '@/services/paymentBrowser';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
@@ -36,6 +37,12 @@ const fakeSharing: Sharing = {
     link.download = fileName;
     link.click();
   },
+};
+
+const fakeLocalFiles: LocalFiles = {
+  createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
+  // A browser keeps picked files in memory only.
+  deleteCachedFiles: async () => {},
 };
 
 /** A browser refuses to play audio until the user has interacted with the page. */
@@ -76,6 +83,6 @@ export function createBrowserServices(): Services {
     paymentBrowser: fakePaymentBrowser,
     alertSound: muteUntilInteraction(expoGoServices.alertSound),
     sharing: fakeSharing,
-    createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
+    localFiles: fakeLocalFiles,
   };
 }

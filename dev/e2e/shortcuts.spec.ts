@@ -80,7 +80,7 @@ test('an import previews its bad rows and adds the good ones', async ({ api, app
   await expect(app.getText('Phone: Enter 8 digits starting with 5, 6 or 9')).toBeVisible();
   await app.tapButton('Import 2 customers');
 
-  await expect(app.getButton(/حصة العجمي 5555 0155 · Qurain/)).toBeVisible();
+  await expect(app.getButton(/حصة العجمي 5555\s0155 · Qurain/)).toBeVisible();
 });
 
 test.describe('with a delivered cash order', () => {

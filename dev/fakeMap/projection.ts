@@ -6,7 +6,7 @@ export type ScreenPoint = { x: number; y: number };
 /** `center` appears at `origin` on the screen. `scale` is in points per degree of latitude. */
 export type Camera = { center: MapPoint; origin: ScreenPoint; scale: number };
 
-export const STREET_SCALE = 50_000;
+const STREET_SCALE = 50_000;
 // A degree of longitude is this much shorter than one of latitude, at Kuwait's latitude.
 const LONGITUDE_FACTOR = 0.87;
 

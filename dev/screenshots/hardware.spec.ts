@@ -97,9 +97,11 @@ test('photos', async ({ api, app, page, strings, captureScreen }) => {
   await app.tapButton(strings.newOrder.send);
   await app.getButton(strings.orderDetail.cancel).scrollIntoViewIfNeeded();
   await captureScreen('photo-failed');
-  await api.uploadProofPhoto((await api.listOrders())[0]);
+  const [order] = await api.listOrders();
+  await api.advanceOrder(order, 'delivered');
+  await api.uploadProofPhoto(order);
   await app.tapButton(strings.common.retry);
-  await app.waitForToastToHide();
+  await app.getByRole('status').waitFor({ state: 'hidden' });
   await app.getButton(strings.photos.kinds.proof_photo).scrollIntoViewIfNeeded();
   await captureScreen('photo-tiles');
   await app.tapButton(strings.photos.kinds.proof_photo);

@@ -24,13 +24,12 @@ test('active orders @main', async ({ api, app, context, strings, captureScreen }
   await captureScreen('orders-active');
   await context.setOffline(true);
   await captureScreen('orders-offline');
-  await app.tapTab(strings.orders.tabs.delivered);
-  await captureScreen('orders-offline-not-cached');
+  await app.tapRow('#5');
+  await captureScreen('order-offline-not-cached');
 });
 
 test('past orders', async ({ app, strings, captureScreen }) => {
   await app.signIn(SEEDED_OWNER_EMAIL);
-  await captureScreen('orders-none-active');
   await app.tapTab(strings.orders.tabs.delivered);
   await captureScreen('orders-delivered');
   await app.tapTab(strings.orders.tabs.cancelled);
@@ -95,6 +94,8 @@ test('each status of an order', async ({ api, app, strings, openOrder, captureSc
   }
   await app.getText(strings.orderDetail.createdBy.app).scrollIntoViewIfNeeded();
   await captureScreen('order-facts');
+  await app.tapButton(strings.common.back);
+  await captureScreen('orders-none-active');
 });
 
 test('cancelling an order', async ({ app, strings, openOrder, captureScreen }) => {

@@ -75,3 +75,23 @@ it('tells staff to ask the owner when the balance is too low', async () => {
 
   expect(screen.getByText('You need 1.000 KWD more · Ask the owner to top up')).toBeOnTheScreen();
 });
+
+it('clears the cash amount when the customer is replaced', async () => {
+  await renderFilledOrderForm();
+  await fillField('Cash on delivery (optional)', '12.500');
+
+  for (const name of ['Edit', 'Saved customers', 'Replace']) await tapButton(name);
+
+  expect(screen.getByLabelText('Cash on delivery (optional)')).toHaveDisplayValue('');
+});
+
+it('warns before closing that an unanswered order may exist', async () => {
+  api.failNextRequest('POST /orders', 504);
+  await renderFilledOrderForm();
+  await tapButton('Send order');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await tapButton('Close');
+
+  expect(await screen.findByText('This may have gone through')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import { queryClient } from '@/api/queryClient';
 import {
   api,
@@ -9,6 +10,10 @@ import {
   services,
   tapButton,
 } from './support/renderApp';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+beforeEach(() => getLocales.mockReturnValue([{ languageCode: 'en' }]));
 
 async function submitSignIn() {
   await renderApp();
@@ -75,5 +80,15 @@ it('reloads only once when the direction stays left-to-right in Arabic', async (
   await renderApp();
 
   expect(screen.getByText('حيّاك الله')).toBeOnTheScreen();
+  expect(services.layoutDirection.reloadInDirection.mock.calls).toEqual([[true]]);
+});
+
+it('mirrors the layout once on a phone that is set to Arabic', async () => {
+  getLocales.mockReturnValue([{ languageCode: 'ar' }]);
+
+  await renderApp();
+  await closeApp();
+  await renderApp();
+
   expect(services.layoutDirection.reloadInDirection.mock.calls).toEqual([[true]]);
 });

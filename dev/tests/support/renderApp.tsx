@@ -20,7 +20,7 @@ import { FakeWebSocket } from './FakeWebSocket';
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.WebSocket = FakeWebSocket;
 
-export const user = userEvent.setup();
+const user = userEvent.setup();
 export let api: FakeApi;
 export let services;
 
@@ -42,6 +42,7 @@ beforeEach(async () => {
     push: { ...fakePush },
     alertSound: { playSound: jest.fn() },
     map: null,
+    localFiles: { deleteCachedFiles: jest.fn() },
   };
 });
 

@@ -11,7 +11,7 @@ type Props = { icon: IconName; tone?: Tone; title: string; message: string; acti
 
 export function EmptyView({ icon, tone, title, message, action }: Props): ReactNode {
   return (
-    <View className="px-6 py-3">
+    <View className="px-4 pb-3 pt-8">
       <MessageView
         illustration={<IconIllustration icon={icon} tone={tone} />}
         title={title}

@@ -41,7 +41,13 @@ export function OptionTiles<Value extends string>({
             )}
           >
             {option.icon && <Icon name={option.icon} size={26} color={color} />}
-            <Text variant="label" color={color} className="text-center">
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="text-center"
+            >
               {option.label}
             </Text>
             {option.caption !== undefined && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { translateError } from '@/i18n/errorMessages';
@@ -9,8 +10,8 @@ import { Text } from './Text';
 
 const SUCCESS_DURATION_MS = 2_500;
 const ERROR_DURATION_MS = 5_000;
-// Below the header, so that a toast never covers the back button.
-const TOP_OFFSET = 64;
+// Clears a footer, or the tab bar and a floating button.
+const BOTTOM_OFFSET = 144;
 
 export function showSuccessToast(message: string): void {
   Toast.show({ type: 'success', text1: message, visibilityTime: SUCCESS_DURATION_MS });
@@ -32,7 +33,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
     <View
       role="status"
       style={SHADOWS.floating}
-      className="mx-4 flex-row items-center gap-2.5 rounded-button bg-foreground px-4 py-3"
+      className="pointer-events-none mx-4 flex-row items-center gap-2.5 rounded-button bg-foreground px-4 py-3"
     >
       <Icon
         name={type === 'success' ? 'checkmark-circle' : 'alert-circle'}
@@ -48,5 +49,16 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      avoidKeyboard={false}
+    />
+  );
 }

@@ -6,6 +6,7 @@ export function useCloseWithToast(): (message: string) => void {
   const navigation = useNavigation();
   return (message) => {
     showSuccessToast(message);
-    navigation.goBack();
+    // The user may have left while the request was pending.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }

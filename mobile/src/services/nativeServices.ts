@@ -2,13 +2,13 @@ import { readApiUrl, readMapboxToken } from '@/config/buildSettings';
 import { nativeAccessTokenStorage } from './accessTokenStorage';
 import { createNativeAlertSound } from './alertSound';
 import { nativeLayoutDirection } from './layoutDirection';
+import { nativeLocalFiles } from './localFiles';
 import { createMapboxMap } from './map/mapboxMap';
 import { nativePaymentBrowser } from './paymentBrowser';
 import { createBlePrinter } from './printer/blePrinter';
 import { createNativePush } from './push/nativePush';
 import type { Services } from './services';
 import { nativeSharing } from './sharing';
-import { createNativeUploadPart } from './uploadParts';
 
 export function createNativeServices(): Services {
   return {
@@ -21,6 +21,6 @@ export function createNativeServices(): Services {
     printer: createBlePrinter(),
     map: createMapboxMap(readMapboxToken()),
     sharing: nativeSharing,
-    createUploadPart: createNativeUploadPart,
+    localFiles: nativeLocalFiles,
   };
 }

@@ -2,12 +2,12 @@ import { createContext, use } from 'react';
 import type { AccessTokenStorage } from './accessTokenStorage';
 import type { AlertSound } from './alertSound';
 import type { LayoutDirection } from './layoutDirection';
+import type { LocalFiles } from './localFiles';
 import type { MapService } from './map/mapService';
 import type { PaymentBrowser } from './paymentBrowser';
 import type { PrinterService } from './printer/printerService';
 import type { PushService } from './push/pushService';
 import type { Sharing } from './sharing';
-import type { CreateUploadPart } from './uploadParts';
 
 /** What the app needs from its device and its deployment. The entry point passes them in. */
 export type Services = {
@@ -21,7 +21,7 @@ export type Services = {
   /** null when the build has no map token. */
   map: MapService | null;
   sharing: Sharing;
-  createUploadPart: CreateUploadPart;
+  localFiles: LocalFiles;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

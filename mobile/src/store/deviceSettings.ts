@@ -8,7 +8,7 @@ import type { Printer } from '@/services/printer/printerService';
 export type LabelWidthMm = 58 | 80;
 
 type DeviceSettings = {
-  /** null follows the phone's language, as the layout direction then does. */
+  /** null follows the phone's language. */
   language: Language | null;
   theme: 'system' | 'light' | 'dark';
   isSoundOn: boolean;

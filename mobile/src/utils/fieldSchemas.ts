@@ -9,7 +9,7 @@ const MAX_NOTE_LENGTH = 500;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const normalizedText = z.string().overwrite(normalizeInput);
+const normalizedText = z.string().overwrite(normalizeInput);
 export const requiredText = normalizedText.min(1, 'required');
 
 export const requiredName = requiredText.max(MAX_NAME_LENGTH, 'too_long');

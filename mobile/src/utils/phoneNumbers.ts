@@ -10,7 +10,7 @@ export function extractNationalNumber(text: string): string {
   return normalizeInput(text).replace(SEPARATORS, '').replace(COUNTRY_PREFIX, '');
 }
 
-/** Formats "+96555550142" as "5555 0142". */
+/** Formats "+96555550142" as "5555 0142", with a space at which no line breaks. */
 export function formatPhoneNumber(phone: string): string {
-  return extractNationalNumber(phone).replace(/^(\d{4})(\d{4})$/, '$1 $2');
+  return extractNationalNumber(phone).replace(/^(\d{4})(\d{4})$/, '$1\u00a0$2');
 }

@@ -21,13 +21,14 @@ export function FormScreen<Values extends FieldValues, Body>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
+  const isOutcomeUnknown = submission.isSubmitting || submission.isRetry;
 
-  usePreventRemove(isDirty && !submission.isSubmitted, ({ data }) =>
+  usePreventRemove((isDirty || isOutcomeUnknown) && !submission.isSubmitted, ({ data }) =>
     requestConfirmation({
       icon: 'create-outline',
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
+      title: isOutcomeUnknown ? t('common.unansweredTitle') : t('common.discardTitle'),
+      message: isOutcomeUnknown ? t('common.unansweredMessage') : t('common.discardMessage'),
+      confirmLabel: isOutcomeUnknown ? t('common.leave') : t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
       onConfirm: () => navigation.dispatch(data.action),

@@ -34,7 +34,10 @@ export type ApiForm<Values extends FieldValues, Body> = {
   submission: Submission;
 };
 
-function isFieldName<Values extends FieldValues, Body>(form: UseFormReturn<Values, unknown, Body>, name: string): name is FieldPath<Values> {
+function isFieldName<Values extends FieldValues, Body>(
+  form: UseFormReturn<Values, unknown, Body>,
+  name: string,
+): name is FieldPath<Values> {
   return name in form.getValues();
 }
 
@@ -53,12 +56,12 @@ export function useApiForm<Values extends FieldValues, Body extends FieldValues,
       form.subscribe({
         formState: { values: true },
         callback({ name }) {
-          if (name && isFieldName(form, name) && form.getFieldState(name).invalid) void form.trigger(name);
+          if (name && isFieldName(form, name) && form.getFieldState(name).invalid)
+            void form.trigger(name);
         },
       }),
     [form],
   );
-
 
   function showError(error: Error): void {
     const fields = error instanceof RequestError ? error.fields : {};

@@ -32,7 +32,7 @@ export function IconIllustration({
       </Svg>
       <View
         style={SHADOWS.raised}
-        className="h-[76px] w-[76px] items-center justify-center rounded-3xl bg-surface-elevated"
+        className="h-[76px] w-[76px] items-center justify-center rounded-3xl bg-surface"
       >
         <Icon name={icon} size={38} color={`${tone}-text`} />
       </View>

@@ -37,7 +37,7 @@ export function StackHeader({
       )}
       style={{ marginTop: insets.top }}
     >
-      <View className="min-w-touch flex-1 items-start">
+      <View className="grow items-start">
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? t('common.close') : t('common.back')}
@@ -54,7 +54,7 @@ export function StackHeader({
           {title}
         </Text>
       </View>
-      <View className="min-w-touch flex-1 flex-row justify-end">{headerAction}</View>
+      <View className="min-w-touch grow flex-row justify-end">{headerAction}</View>
     </View>
   );
 }

@@ -49,12 +49,20 @@ type FrameProps = { onClose: () => void; isFullHeight?: boolean; children: React
  */
 export function SheetFrame({ onClose, isFullHeight = false, children }: FrameProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
+  // Unlike modalRef, this keeps the modal after an unmount.
+  const presentedModalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useAndroidBack(true, onClose);
   useEffect(() => {
     Keyboard.dismiss();
+    presentedModalRef.current = modalRef.current;
     modalRef.current?.present();
   }, []);
+
+  function dismissIfUnmounted(index: number): void {
+    // The library ignores an unmount that comes before the opening animation has started.
+    if (index >= 0 && !modalRef.current) presentedModalRef.current?.dismiss();
+  }
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.
@@ -65,6 +73,7 @@ export function SheetFrame({ onClose, isFullHeight = false, children }: FramePro
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      onChange={dismissIfUnmounted}
       stackBehavior="push"
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}

@@ -7,7 +7,7 @@ import { IconTile } from '../IconTile';
 import { MessageView } from '../MessageView';
 import { Sheet } from './Sheet';
 
-type Confirmation = {
+export type Confirmation = {
   icon: IconName;
   title: string;
   message: string;

@@ -6,7 +6,7 @@ import { foldSearchText } from '@/utils/textNormalization';
 import type { AddressValues } from './addressSchema';
 import { findArea, getLocalName } from './kuwaitAreas';
 
-export type SuggestedField = 'block' | 'street';
+type SuggestedField = 'block' | 'street';
 
 /** The area's known blocks or streets. The lists are incomplete, so any other value is valid. */
 export function AddressSuggestions({ name }: { name: SuggestedField }): ReactNode {

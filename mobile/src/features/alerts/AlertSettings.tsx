@@ -44,7 +44,7 @@ export function AlertSettings(): ReactNode {
         />
         <ListRow
           icon="notifications-outline"
-          tone="warning"
+          tone={permission === 'granted' ? 'success' : 'warning'}
           title={t('alerts.notifications')}
           subtitle={
             permission && (permission === 'granted' ? t('alerts.allowed') : t('alerts.notAllowed'))

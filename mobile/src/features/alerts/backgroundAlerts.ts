@@ -12,6 +12,8 @@ const TASK_NAME = 'fetch-missed-events';
 const INTERVAL_MINUTES = 15;
 
 async function runCatchUp(services: Services): Promise<BackgroundTaskResult> {
+  // Read first, so that a keychain error fails this run instead of signing the user out.
+  if (!(await services.accessTokenStorage.readToken())) return BackgroundTaskResult.Success;
   // Android can start this task without mounting the app.
   if (!useSignInState.getState().accessToken) await restoreState(services);
   if (!useSignInState.getState().account?.membership) return BackgroundTaskResult.Success;

@@ -15,6 +15,8 @@ import { useLanguageSwitch } from '@/features/settings/useLanguageSwitch';
 import { getLanguage } from '@/i18n/i18n';
 
 const SKYLINE_SCREEN_FRACTION = 0.27;
+// On a shorter screen, the illustration would push the main button out of view.
+const MIN_SKYLINE_SCREEN_HEIGHT = 660;
 // Room below the focused field for the next field and the main button.
 const KEYBOARD_CLEARANCE = 150;
 
@@ -39,19 +41,20 @@ export function AuthLayout<Values extends FieldValues, Body>({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { skyTop } = useSkylineColors();
+  const hasSkyline = !isCompact && height >= MIN_SKYLINE_SCREEN_HEIGHT;
   const confirmLanguage = useLanguageSwitch();
   const otherLanguage = getLanguage() === 'ar' ? 'en' : 'ar';
 
   return (
     <View className="flex-1 bg-surface">
-      <View style={{ height: insets.top, backgroundColor: isCompact ? undefined : skyTop }} />
+      <View style={{ height: insets.top, backgroundColor: hasSkyline ? skyTop : undefined }} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         bounces={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        {!isCompact && (
+        {hasSkyline && (
           <SkylineIllustration minHeight={height * SKYLINE_SCREEN_FRACTION - insets.top} />
         )}
         <View className="gap-3.5 p-6">

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '@/api/generated';
 import { RequestError } from '@/api/RequestError';
-import { requestConfirmation } from '@/components/sheet/confirmation';
-import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { useServices } from '@/services/services';
 import { useSignInState } from '@/store/signInState';
 import { endSignIn } from './signInLifecycle';
@@ -12,26 +11,23 @@ export function useSignOut(): { confirmSignOut: () => void; isSigningOut: boolea
   const services = useServices();
   const email = useSignInState((state) => state.account?.email);
 
-  const action = useAction(async () => {
-    try {
-      await signOut();
-    } catch (error) {
-      // Without a connection the phone still deletes the only copy of the token.
-      if (!(error instanceof RequestError)) throw error;
-    }
-    await endSignIn(services);
-  });
-
-  function confirmSignOut(): void {
-    requestConfirmation({
+  const action = useDestructiveAction(
+    {
       icon: 'log-out-outline',
       title: t('auth.signOutTitle'),
       message: t('auth.signOutMessage', { email }),
       confirmLabel: t('auth.signOut'),
-      isDestructive: true,
-      onConfirm: action.mutate,
-    });
-  }
+    },
+    async () => {
+      try {
+        await signOut();
+      } catch (error) {
+        // Without a connection the phone still deletes the only copy of the token.
+        if (!(error instanceof RequestError)) throw error;
+      }
+      await endSignIn(services);
+    },
+  );
 
-  return { confirmSignOut, isSigningOut: action.isPending };
+  return { confirmSignOut: action.requestAction, isSigningOut: action.isPending };
 }

@@ -22,7 +22,7 @@ type CustomerImport = {
 
 export function useCustomerImport(): CustomerImport {
   const { t } = useTranslation();
-  const { createUploadPart } = useServices();
+  const { createUploadPart } = useServices().localFiles;
   const closeWithToast = useCloseWithToast();
   const [preview, setPreview] = useState<ImportPreview>();
 

@@ -8,10 +8,9 @@ import { CallButton } from '@/components/CallButton';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { ActionSheet } from '@/components/sheet/ActionSheet';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { showSuccessToast } from '@/components/toasts';
 import { formatAddress } from '@/features/addresses/formatAddress';
-import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { isolateText } from '@/i18n/i18n';
 import { useIsOwner } from '@/store/signInState';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
@@ -25,22 +24,19 @@ export function CustomerSheet({ customer, onClose }: Props): ReactNode {
   const isOwner = useIsOwner();
   const isOnline = useIsOnline();
 
-  const deletion = useAction(async () => {
-    await deleteCustomer(customer.id);
-    await refreshCustomers();
-    showSuccessToast(t('customers.deleted'));
-  });
-
-  function confirmDeletion(): void {
-    requestConfirmation({
+  const deletion = useDestructiveAction(
+    {
       icon: 'trash-outline',
       title: t('common.deleteTitle', { name: customer.name }),
       message: t('customers.deleteMessage'),
       confirmLabel: t('customers.delete'),
-      isDestructive: true,
-      onConfirm: deletion.mutate,
-    });
-  }
+    },
+    async () => {
+      await deleteCustomer(customer.id);
+      await refreshCustomers();
+      showSuccessToast(t('customers.deleted'));
+    },
+  );
 
   return (
     <ActionSheet
@@ -62,7 +58,7 @@ export function CustomerSheet({ customer, onClose }: Props): ReactNode {
           label: t('common.delete'),
           icon: 'trash-outline',
           variant: 'danger',
-          onPress: confirmDeletion,
+          onPress: deletion.requestAction,
         },
       ]}
     >

@@ -4,30 +4,26 @@ import { revokeApiToken, type ApiTokenResponse } from '@/api/generated';
 import { Chip } from '@/components/Chip';
 import { LinkButton } from '@/components/LinkButton';
 import { ListRow } from '@/components/ListRow';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { Text } from '@/components/Text';
 import { showSuccessToast } from '@/components/toasts';
-import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { formatTimestamp } from '@/utils/kuwaitTime';
 import { refreshIntegrations } from './integrationQueries';
 
 export function ApiTokenRow({ token }: { token: ApiTokenResponse }): ReactNode {
   const { t } = useTranslation();
-  const revocation = useAction(async () => {
-    await revokeApiToken(token.id).finally(refreshIntegrations);
-    showSuccessToast(t('integrations.tokenRevoked'));
-  });
-
-  function confirmRevocation(): void {
-    requestConfirmation({
+  const revocation = useDestructiveAction(
+    {
       icon: 'key-outline',
       title: t('integrations.revokeTitle', { name: token.name }),
       message: t('integrations.revokeMessage'),
       confirmLabel: t('integrations.revokeToken'),
-      isDestructive: true,
-      onConfirm: revocation.mutate,
-    });
-  }
+    },
+    async () => {
+      await revokeApiToken(token.id).finally(refreshIntegrations);
+      showSuccessToast(t('integrations.tokenRevoked'));
+    },
+  );
 
   return (
     <ListRow
@@ -39,7 +35,11 @@ export function ApiTokenRow({ token }: { token: ApiTokenResponse }): ReactNode {
         token.revoked_at ? (
           <Chip label={t('integrations.revoked')} icon="ban-outline" tone="neutral" />
         ) : (
-          <LinkButton label={t('integrations.revoke')} tone="danger" onPress={confirmRevocation} />
+          <LinkButton
+            label={t('integrations.revoke')}
+            tone="danger"
+            onPress={revocation.requestAction}
+          />
         )
       }
     >

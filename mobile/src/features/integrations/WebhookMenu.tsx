@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { deleteWebhook, rotateWebhookSecret, type WebhookResponse } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { ActionSheet } from '@/components/sheet/ActionSheet';
-import { requestConfirmation } from '@/components/sheet/confirmation';
-import { useAction } from '@/hooks/useAction';
 import { useCloseWithToast } from '@/hooks/useCloseWithToast';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { refreshIntegrations } from './integrationQueries';
 
@@ -16,37 +15,31 @@ export function WebhookMenu({ webhook }: { webhook: WebhookResponse }): ReactNod
   const closeWithToast = useCloseWithToast();
   const sheet = useDisclosure();
 
-  const rotation = useAction(async () => {
-    const { secret } = await rotateWebhookSecret(webhook.id);
-    navigation.navigate('NewSecret', { kind: 'webhook', secret });
-  });
-  const deletion = useAction(async () => {
-    await deleteWebhook(webhook.id);
-    closeWithToast(t('integrations.webhookDeleted'));
-    await refreshIntegrations();
-  });
-
-  function confirmRotation(): void {
-    requestConfirmation({
+  const rotation = useDestructiveAction(
+    {
       icon: 'key-outline',
       title: t('integrations.rotateTitle'),
       message: t('integrations.rotateMessage', { url: webhook.url }),
       confirmLabel: t('integrations.confirmRotate'),
-      isDestructive: true,
-      onConfirm: rotation.mutate,
-    });
-  }
-
-  function confirmDeletion(): void {
-    requestConfirmation({
+    },
+    async () => {
+      const { secret } = await rotateWebhookSecret(webhook.id);
+      navigation.navigate('NewSecret', { kind: 'webhook', secret });
+    },
+  );
+  const deletion = useDestructiveAction(
+    {
       icon: 'trash-outline',
       title: t('integrations.deleteTitle'),
       message: t('integrations.deleteMessage', { url: webhook.url }),
       confirmLabel: t('integrations.deleteWebhook'),
-      isDestructive: true,
-      onConfirm: deletion.mutate,
-    });
-  }
+    },
+    async () => {
+      await deleteWebhook(webhook.id);
+      closeWithToast(t('integrations.webhookDeleted'));
+      await refreshIntegrations();
+    },
+  );
 
   return (
     <>
@@ -65,12 +58,16 @@ export function WebhookMenu({ webhook }: { webhook: WebhookResponse }): ReactNod
               icon: 'create-outline',
               onPress: () => navigation.navigate('WebhookForm', { webhook }),
             },
-            { label: t('integrations.rotate'), icon: 'key-outline', onPress: confirmRotation },
+            {
+              label: t('integrations.rotate'),
+              icon: 'key-outline',
+              onPress: rotation.requestAction,
+            },
             {
               label: t('common.delete'),
               icon: 'trash-outline',
               variant: 'danger',
-              onPress: confirmDeletion,
+              onPress: deletion.requestAction,
             },
           ]}
         />

@@ -51,15 +51,16 @@ export function PinPicker({ initialCenter, onPick, onClose }: Props): ReactNode 
         )}
       </View>
       <ScreenFooter>
-        <Text variant="secondary" className="text-center">
-          {t('map.pickerHint')}
-        </Text>
-        <Button
-          label={t('map.useSpot')}
-          icon="checkmark"
-          isDisabled={!isLoaded}
-          onPress={confirmPin}
-        />
+        {isLoaded ? (
+          <>
+            <Text variant="secondary" className="text-center">
+              {t('map.pickerHint')}
+            </Text>
+            <Button label={t('map.useSpot')} icon="checkmark" onPress={confirmPin} />
+          </>
+        ) : (
+          <Button label={t('map.backToAddress')} variant="tonal" onPress={onClose} />
+        )}
       </ScreenFooter>
     </FullScreenModal>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { createOrder } from '@/api/generated';
+import { createOrder, getOrder, type OrderDetail, type OrderInput } from '@/api/generated';
 import { hasErrorCode } from '@/api/RequestError';
 import { useApiForm, type ApiForm } from '@/components/form/useApiForm';
 import { showErrorToast } from '@/components/toasts';
@@ -14,31 +14,35 @@ import { useServices, type Services } from '@/services/services';
 import { useDeviceSettings } from '@/store/deviceSettings';
 import { orderSchema, type OrderSubmission, type OrderValues } from './orderSchema';
 
-/** Returns the id of the order that `idempotencyKey` stands for. */
+async function createOrderOnce(body: OrderInput, idempotencyKey: string): Promise<OrderDetail> {
+  try {
+    return await createOrder(body, { 'Idempotency-Key': idempotencyKey });
+  } catch (error) {
+    // An earlier attempt succeeded without a response, and the form was edited since.
+    if (hasErrorCode(error, 'idempotency_key_reused') && error.details.existing_id) {
+      showErrorToast(error);
+      return await getOrder(error.details.existing_id);
+    }
+    // Another phone may have deleted the chosen location.
+    void refreshPickupLocations();
+    throw error;
+  } finally {
+    void refreshWallet();
+  }
+}
+
 async function sendOrder(
   services: Services,
   { body, photoUri }: OrderSubmission,
   idempotencyKey: string,
 ): Promise<string> {
-  try {
-    const order = await createOrder(body, { 'Idempotency-Key': idempotencyKey });
-    storeOrderDetail(order);
-    useDeviceSettings.setState({ lastSize: order.size, lastVehicle: order.vehicle });
-    if (photoUri) void uploadPackagePhoto(services, order.id, photoUri);
-    if (useDeviceSettings.getState().isAutoPrintOn) printOrderLabel(order);
-    return order.id;
-  } catch (error) {
-    // An earlier attempt succeeded without a response, and the form was edited since.
-    if (hasErrorCode(error, 'idempotency_key_reused') && error.details.existing_id) {
-      showErrorToast(error);
-      return error.details.existing_id;
-    }
-    void refreshPickupLocations();
-    throw error;
-  } finally {
-    void refreshWallet();
-    void refreshCustomers();
-  }
+  const order = await createOrderOnce(body, idempotencyKey);
+  storeOrderDetail(order);
+  void refreshCustomers();
+  useDeviceSettings.setState({ lastSize: order.size, lastVehicle: order.vehicle });
+  if (photoUri) void uploadPackagePhoto(services, order.id, photoUri);
+  if (useDeviceSettings.getState().isAutoPrintOn) printOrderLabel(order);
+  return order.id;
 }
 
 export function useOrderForm(

@@ -48,16 +48,21 @@ export function useRecipient(
     setIsPasted(false);
   }
 
-  function confirmReplacement(onConfirm: () => void): void {
+  function confirmReplacement(replaceRecipient: () => void): void {
     const hasInput = form.getValues(RECIPIENT_NAMES).some(Boolean);
-    if (!hasInput) return onConfirm();
+    if (!hasInput) return replaceRecipient();
     requestConfirmation({
       icon: 'people-outline',
       title: t('newOrder.replaceCustomerTitle'),
       message: t('newOrder.replaceCustomerMessage'),
       confirmLabel: t('newOrder.replaceCustomer'),
       cancelLabel: t('common.keepEditing'),
-      onConfirm,
+      onConfirm() {
+        // Both belong to the previous recipient.
+        form.setValue('cod_kwd', '');
+        form.setValue('external_reference', null);
+        replaceRecipient();
+      },
     });
   }
 
@@ -70,11 +75,9 @@ export function useRecipient(
   }
 
   function fillFromMessage(parsedOrder: ParsedOrder): void {
-    // An amount from an earlier message belongs to that message's customer.
-    const typedCod = isPasted ? '' : form.getValues('cod_kwd');
     const values = {
       ...buildRecipientValues(parsedOrder),
-      cod_kwd: parsedOrder.cod_kwd ?? typedCod,
+      cod_kwd: parsedOrder.cod_kwd ?? form.getValues('cod_kwd'),
     };
     replaceValues(values, parsedOrder.customer_id ? 'summary' : 'fields');
     setIsPasted(true);

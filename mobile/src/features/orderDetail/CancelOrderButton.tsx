@@ -2,23 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelOrder, type OrderDetail } from '@/api/generated';
 import { Button } from '@/components/Button';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { showSuccessToast } from '@/components/toasts';
 import { refreshOrderDetail } from '@/features/orders/orderQueries';
 import { formatOrderNumber } from '@/features/orders/orderStatus';
-import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 
 export function CancelOrderButton({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
 
-  const cancellation = useAction(async () => {
-    // A refusal means that the status on screen is out of date, so it refreshes too.
-    await cancelOrder(order.id).finally(() => refreshOrderDetail(order.id));
-    showSuccessToast(t('orderDetail.holdReleased', { amount: order.fee_kwd }));
-  });
-
-  function confirmCancellation(): void {
-    requestConfirmation({
+  const cancellation = useDestructiveAction(
+    {
       icon: 'close-circle-outline',
       title: t('orderDetail.cancelTitle', { number: formatOrderNumber(order.number) }),
       message: t('orderDetail.cancelMessage', {
@@ -27,17 +20,20 @@ export function CancelOrderButton({ order }: { order: OrderDetail }): ReactNode 
       }),
       confirmLabel: t('orderDetail.confirmCancel'),
       cancelLabel: t('orderDetail.keep'),
-      isDestructive: true,
-      onConfirm: cancellation.mutate,
-    });
-  }
+    },
+    async () => {
+      // A refusal means that the status on screen is out of date, so it refreshes too.
+      await cancelOrder(order.id).finally(() => refreshOrderDetail(order.id));
+      showSuccessToast(t('orderDetail.holdReleased', { amount: order.fee_kwd }));
+    },
+  );
 
   return (
     <Button
       label={t('orderDetail.cancel')}
       variant="danger"
       isBusy={cancellation.isPending}
-      onPress={confirmCancellation}
+      onPress={cancellation.requestAction}
     />
   );
 }

@@ -6,11 +6,11 @@ import { ScreenBody } from '@/components/layout/ScreenBody';
 import { StackHeader } from '@/components/layout/StackScreen';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { CourierMap } from '@/features/map/CourierMap';
+import { useCourierPosition } from '@/features/orders/orderQueries';
 import {
   formatOrderNumber,
   isActiveStatus,
   isCancellableStatus,
-  isWithCourier,
 } from '@/features/orders/orderStatus';
 import { OrderPhotos } from '@/features/photos/OrderPhotos';
 import { PrintLabelButton } from '@/features/printing/PrintLabelButton';
@@ -26,7 +26,7 @@ import { StatusTimeline } from './StatusTimeline';
 
 export function OrderDetailView({ order }: { order: OrderDetail }): ReactNode {
   const { t } = useTranslation();
-  const position = isWithCourier(order.status) ? order.courier_position : null;
+  const position = useCourierPosition(order);
   return (
     <View className="flex-1 bg-background">
       <StackHeader

@@ -1,5 +1,4 @@
 /** Applies changes of orders to the query cache, without refetching a list. */
-import type { QueryKey } from '@tanstack/react-query';
 import {
   OrderTab,
   type EventBatch,
@@ -13,16 +12,17 @@ import { removeOrder, upsertOrder, type OrderPages } from './orderPages';
 import { ORDER_KEYS } from './orderQueries';
 import { STATUS_TRAITS } from './orderStatus';
 
-function patchQuery<Data>(queryKey: QueryKey, patchData: (data: Data) => Data): void {
+function patchTab(tab: OrderTab, patchData: (data: OrderPages) => OrderPages): void {
+  const queryKey = [ORDER_KEYS.tab, tab];
   const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData<Data>(queryKey, (data) => data && patchData(data));
+  queryClient.setQueryData<OrderPages>(queryKey, (data) => data && patchData(data));
   // A response in flight may predate the patch, and setQueryData clears an invalidation.
   if (state?.fetchStatus === 'fetching' || state?.isInvalidated) void refreshQueries({ queryKey });
 }
 
 function moveOrderToTab(order: OrderListItem): void {
   for (const tab of Object.values(OrderTab)) {
-    patchQuery<OrderPages>([ORDER_KEYS.tab, tab], (data) =>
+    patchTab(tab, (data) =>
       tab === STATUS_TRAITS[order.status].tab
         ? upsertOrder(data, order)
         : removeOrder(data, order.id),
@@ -43,10 +43,7 @@ function applyStatusEvent({ order, ...entry }: OrderEvent): void {
 
 export function applyEventBatch({ items, positions, balance_kwd }: EventBatch): void {
   for (const position of positions) {
-    patchQuery<OrderDetail>([ORDER_KEYS.detail, position.order_id], (detail) => ({
-      ...detail,
-      courier_position: position,
-    }));
+    queryClient.setQueryData([ORDER_KEYS.position, position.order_id], position);
   }
   if (items.length > 0 || isCachedBalanceStale(balance_kwd)) void refreshWallet();
   if (items.length === 0) return;

@@ -1,4 +1,11 @@
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { isAfter } from 'date-fns/isAfter';
 import {
   getOrder,
   listOrders,
@@ -6,10 +13,17 @@ import {
   type DailyOrderSummary,
   type OrderDetail,
   type OrderListItem,
-  type OrderTab,
+  OrderTab,
+  type PositionResponse,
 } from '@/api/generated';
-import { CURSOR_PAGINATION, refreshQueries, SHORT_LIVED_QUERY } from '@/api/queryClient';
+import {
+  CURSOR_PAGINATION,
+  queryClient,
+  refreshQueries,
+  SHORT_LIVED_QUERY,
+} from '@/api/queryClient';
 import type { PagedQuery } from '@/components/PagedList';
+import { isWithCourier } from './orderStatus';
 
 // A new driver or photo is no status change, so no event announces it.
 const DETAIL_POLL_INTERVAL_MS = 30_000;
@@ -19,16 +33,29 @@ export const ORDER_KEYS = {
   search: 'orderSearch',
   detail: 'orderDetail',
   summary: 'orderSummary',
+  position: 'orderPosition',
 };
 
-export function useTabOrders(tab: OrderTab): PagedQuery<OrderListItem> {
-  return useInfiniteQuery({
+queryClient.setQueryDefaults([ORDER_KEYS.position], SHORT_LIVED_QUERY);
+
+function buildTabQuery(tab: OrderTab) {
+  return infiniteQueryOptions({
     queryKey: [ORDER_KEYS.tab, tab],
     queryFn: ({ pageParam }) => listOrders({ tab, cursor: pageParam }),
     // It matches rows by index, so inserting one row would copy, and render, every row below.
     structuralSharing: false,
     ...CURSOR_PAGINATION,
   });
+}
+
+export function useTabOrders(tab: OrderTab): PagedQuery<OrderListItem> {
+  return useInfiniteQuery(buildTabQuery(tab));
+}
+
+export function prefetchOrderTabs(): void {
+  for (const tab of Object.values(OrderTab)) {
+    void queryClient.prefetchInfiniteQuery({ ...buildTabQuery(tab), pages: 1 });
+  }
 }
 
 export function useOrderSearch(searchTerm: string): PagedQuery<OrderListItem> {
@@ -46,6 +73,16 @@ export function useOrderDetail(orderId: string): UseQueryResult<OrderDetail> {
     queryFn: () => getOrder(orderId),
     refetchInterval: DETAIL_POLL_INTERVAL_MS,
   });
+}
+
+/** The newer of the streamed position and the one that was loaded with the order. */
+export function useCourierPosition(order: OrderDetail): PositionResponse | null {
+  const queryKey = [ORDER_KEYS.position, order.id];
+  const streamed = useQuery<PositionResponse>({ queryKey, queryFn: skipToken }).data;
+  const loaded = order.courier_position;
+  if (!isWithCourier(order.status)) return null;
+  if (!streamed || !loaded) return streamed ?? loaded;
+  return isAfter(streamed.at, loaded.at) ? streamed : loaded;
 }
 
 export function refreshOrderDetail(orderId: string): Promise<void> {

@@ -19,7 +19,11 @@ export async function uploadPackagePhoto(
 ): Promise<void> {
   usePhotoUploads.setState({ [orderId]: { uri, hasFailed: false } });
   try {
-    const file = await services.createUploadPart({ uri, name: 'package.jpg', type: 'image/jpeg' });
+    const file = await services.localFiles.createUploadPart({
+      uri,
+      name: 'package.jpg',
+      type: 'image/jpeg',
+    });
     await attachImage(orderId, 'package_photo', { file });
     await refreshOrderDetail(orderId);
     usePhotoUploads.setState({ [orderId]: undefined });

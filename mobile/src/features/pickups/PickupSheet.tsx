@@ -7,9 +7,9 @@ import {
   type PickupLocationResponse,
 } from '@/api/generated';
 import { ActionSheet } from '@/components/sheet/ActionSheet';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { showSuccessToast } from '@/components/toasts';
 import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { refreshPickupLocations } from './pickupQueries';
 import { PickupRow } from './PickupRow';
 
@@ -25,22 +25,19 @@ export function PickupSheet({ location, onClose }: Props): ReactNode {
     await refreshPickupLocations();
     showSuccessToast(t('pickups.saved'));
   });
-  const deletion = useAction(async () => {
-    await deletePickupLocation(id);
-    await refreshPickupLocations();
-    showSuccessToast(t('pickups.deleted'));
-  });
-
-  function confirmDeletion(): void {
-    requestConfirmation({
+  const deletion = useDestructiveAction(
+    {
       icon: 'trash-outline',
       title: t('common.deleteTitle', { name: location.label }),
       message: t('pickups.deleteMessage'),
       confirmLabel: t('pickups.delete'),
-      isDestructive: true,
-      onConfirm: deletion.mutate,
-    });
-  }
+    },
+    async () => {
+      await deletePickupLocation(id);
+      await refreshPickupLocations();
+      showSuccessToast(t('pickups.deleted'));
+    },
+  );
 
   return (
     <ActionSheet
@@ -60,7 +57,7 @@ export function PickupSheet({ location, onClose }: Props): ReactNode {
           label: t('common.delete'),
           icon: 'trash-outline',
           variant: 'danger',
-          onPress: confirmDeletion,
+          onPress: deletion.requestAction,
         },
       ]}
     >

@@ -26,7 +26,11 @@ export function PrintJobRunner({ job }: { job: PrintJob }): ReactNode {
 
   async function uploadLabel(orderId: string, pngBase64: string): Promise<void> {
     const uri = `data:image/png;base64,${pngBase64}`;
-    const file = await services.createUploadPart({ uri, name: 'label.png', type: 'image/png' });
+    const file = await services.localFiles.createUploadPart({
+      uri,
+      name: 'label.png',
+      type: 'image/png',
+    });
     try {
       await attachImage(orderId, 'label', { file });
       await refreshOrderDetail(orderId);

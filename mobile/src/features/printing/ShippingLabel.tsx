@@ -19,7 +19,8 @@ const ROW_STYLE: ViewStyle = {
   alignItems: 'center',
   justifyContent: 'space-between',
 };
-const REGULAR_STYLE: TextStyle = { fontFamily: 'IBMPlexSansArabic_400Regular' };
+// The regular weight's strokes are one dot wide, and break up on thermal paper.
+const MEDIUM_STYLE: TextStyle = { fontFamily: 'IBMPlexSansArabic_500Medium' };
 
 /** Black on white at a fixed size, whatever the phone's theme, font scale and direction. */
 export function ShippingLabel({
@@ -62,7 +63,7 @@ export function ShippingLabel({
     >
       <View style={ROW_STYLE}>
         {renderText(content.businessName, 22, { flex: 1, paddingRight: 12 * scale })}
-        {renderText(t('common.appName', { lng: 'ar' }), 22, REGULAR_STYLE)}
+        {renderText(t('common.appName', { lng: 'ar' }), 22, MEDIUM_STYLE)}
       </View>
       <View
         style={[
@@ -78,7 +79,7 @@ export function ShippingLabel({
         <View style={{ flex: 1 }}>
           {renderText(content.number, numberFontSize)}
           {renderText(content.vehicle, 22)}
-          {renderText(content.createdAt, 19, REGULAR_STYLE)}
+          {renderText(content.createdAt, 19, MEDIUM_STYLE)}
         </View>
         <QRCode value={content.orderId} size={QR_CODE_SIZE * scale} />
       </View>
@@ -86,7 +87,7 @@ export function ShippingLabel({
         {renderText(content.customerName, 30, recipientStyle)}
         {renderText(content.phone, 26, recipientStyle)}
         {renderText(content.area, 24, recipientStyle)}
-        {renderText(content.addressLines.join('\n'), 23, { ...recipientStyle, ...REGULAR_STYLE })}
+        {renderText(content.addressLines.join('\n'), 23, { ...recipientStyle, ...MEDIUM_STYLE })}
       </View>
       <View
         style={[

@@ -43,11 +43,20 @@ type LabeledOrder = Pick<
   | 'notes'
 >;
 
+// About as many characters as fit on one line of the label.
+const MAX_AREA_LINE_LENGTH = 26;
+
+function formatBilingualArea(areaId: string): string {
+  const area = findArea(areaId);
+  if (!area) return areaId;
+  const line = `${area.name_en} · ${area.name_ar}`;
+  return line.length <= MAX_AREA_LINE_LENGTH ? line : `${area.name_en}\n${area.name_ar}`;
+}
+
 export function buildLabelContent(order: LabeledOrder): LabelContent {
   const inEnglish = i18n.getFixedT('en');
   const inArabic = i18n.getFixedT('ar');
   const language = containsArabic(order.customer_name) ? 'ar' : getLanguage();
-  const area = findArea(order.area);
   const addressLines = [
     formatAddressLine(order, ['block', 'street', 'avenue'], language),
     formatAddressLine(order, ['building', 'floor', 'apartment'], language),
@@ -62,7 +71,7 @@ export function buildLabelContent(order: LabeledOrder): LabelContent {
     language,
     customerName: order.customer_name,
     phone: formatPhoneNumber(order.customer_phone),
-    area: area ? `${area.name_en} · ${area.name_ar}` : order.area,
+    area: formatBilingualArea(order.area),
     addressLines: addressLines.filter((line) => line !== ''),
     cod:
       convertToFils(order.cod_kwd) > 0

@@ -4,21 +4,14 @@ import { requestConfirmation } from '@/components/sheet/confirmation';
 import { useAction } from '@/hooks/useAction';
 import { getLanguage } from '@/i18n/i18n';
 import { useServices } from '@/services/services';
-import { useDeviceSettings } from '@/store/deviceSettings';
+import { reloadInLanguage } from './reloadInLanguage';
 
-/**
- * Returns a function that asks before it reloads the app in another language. This is the only
- * reload: one triggered by a direction mismatch would loop on a host that resets the direction.
- */
+/** Returns a function that asks before it reloads the app in another language. */
 export function useLanguageSwitch(): (language: Language) => void {
   const { t } = useTranslation();
   const { layoutDirection } = useServices();
 
-  const action = useAction(async (language: Language) => {
-    // A persisted store's setState resolves when the write to storage has finished.
-    await useDeviceSettings.setState({ language });
-    await layoutDirection.reloadInDirection(language === 'ar');
-  });
+  const action = useAction((language: Language) => reloadInLanguage(layoutDirection, language));
 
   return (language) => {
     if (language === getLanguage()) return;

@@ -3,6 +3,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { colorScheme } from 'nativewind';
 import { useEffect, useState } from 'react';
 import { watchConnectivity } from '@/api/connectivity';
+import { adoptPhoneDirection } from '@/features/settings/reloadInLanguage';
 import type { Services } from '@/services/services';
 import { useDeviceSettings } from '@/store/deviceSettings';
 import { FONT_ASSETS } from '@/theme/fonts';
@@ -18,7 +19,9 @@ export function useStartup(services: Services): boolean {
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void restoreState(services).then(() => setIsRestored(true));
+    void restoreState(services)
+      .then(() => adoptPhoneDirection(services.layoutDirection))
+      .finally(() => setIsRestored(true));
     return watchConnectivity(services.apiUrl);
   }, [services]);
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { deleteMember, inviteMember, type MemberResponse } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { ActionSheet } from '@/components/sheet/ActionSheet';
-import { requestConfirmation } from '@/components/sheet/confirmation';
 import { showSuccessToast } from '@/components/toasts';
 import { useAction } from '@/hooks/useAction';
+import { useDestructiveAction } from '@/hooks/useDestructiveAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { refreshMembers } from './teamQueries';
 
@@ -34,21 +34,18 @@ export function MemberRow({ member }: { member: MemberResponse }): ReactNode {
     await inviteMember({ email }).finally(refreshMembers);
     showSuccessToast(t('team.sent', { email }));
   });
-  const removal = useAction(async () => {
-    await deleteMember(member.id).finally(refreshMembers);
-    showSuccessToast(t('team.removed', { email }));
-  });
-
-  function confirmRemoval(): void {
-    requestConfirmation({
+  const removal = useDestructiveAction(
+    {
       icon: 'person-remove-outline',
       title: t('team.removeTitle', { email }),
       message: t('team.removeMessage'),
       confirmLabel: t('team.remove'),
-      isDestructive: true,
-      onConfirm: removal.mutate,
-    });
-  }
+    },
+    async () => {
+      await deleteMember(member.id).finally(refreshMembers);
+      showSuccessToast(t('team.removed', { email }));
+    },
+  );
 
   const subtitle = resending.isPending ? t('common.sending') : t(`team.states.${state}`);
   const rowProps = { ...STATE_APPEARANCES[state], title: email, subtitle };
@@ -68,7 +65,7 @@ export function MemberRow({ member }: { member: MemberResponse }): ReactNode {
               label: t('team.removeFromTeam'),
               icon: 'person-remove-outline',
               variant: 'danger',
-              onPress: confirmRemoval,
+              onPress: removal.requestAction,
             },
           ]}
         >

@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { create } from 'zustand';
-import type { TransactionState } from '@/api/generated';
 import { Banner } from '@/components/Banner';
 import { BareInput } from '@/components/form/BareInput';
 import { FieldError } from '@/components/form/FieldFrame';
@@ -16,6 +15,7 @@ import { translateFieldError } from '@/i18n/errorMessages';
 import { formatKwd } from '@/utils/money';
 import { convertToWesternDigits } from '@/utils/textNormalization';
 import { useTopUpForm } from './useTopUpForm';
+import { useHasPendingTopUp } from './walletQueries';
 
 const PRESET_OPTIONS = ['10', '25', '50', '100'].map((label) => ({ label, value: `${label}.000` }));
 const MAX_AMOUNT_LENGTH = 9;
@@ -39,9 +39,10 @@ function closeTopUpSheet(): void {
 
 function TopUpForm(): ReactNode {
   const { t } = useTranslation();
-  const [lastState, setLastState] = useState<TransactionState>();
+  const hasPendingTopUp = useHasPendingTopUp();
+  const [hasFailed, setHasFailed] = useState(false);
   const { form, submission } = useTopUpForm((topUp) => {
-    setLastState(topUp.state);
+    setHasFailed(topUp.state === 'failed');
     if (topUp.state !== 'done') return;
     showSuccessToast(t('wallet.toppedUp', { amount: formatKwd(topUp.amount_kwd) }));
     closeTopUpSheet();
@@ -83,8 +84,8 @@ function TopUpForm(): ReactNode {
         value={value}
         onChange={onChange}
       />
-      {lastState === 'failed' && <Banner tone="danger" message={t('wallet.paymentFailed')} />}
-      {lastState === 'pending' && (
+      {hasFailed && <Banner tone="danger" message={t('wallet.paymentFailed')} />}
+      {!hasFailed && hasPendingTopUp && (
         <Banner tone="warning" icon="time-outline" message={t('wallet.paymentPending')} />
       )}
       <SubmitButton

@@ -11,6 +11,7 @@ import {
 } from '@/api/generated';
 import { CURSOR_PAGINATION, queryClient, refreshQueries } from '@/api/queryClient';
 import type { PagedQuery } from '@/components/PagedList';
+import { getCurrentMonth } from '@/utils/kuwaitTime';
 
 const QUERY_KEY = 'wallet';
 
@@ -31,6 +32,12 @@ export function useTransactions(month: string): PagedQuery<TransactionResponse> 
     queryFn: ({ pageParam }) => listTransactions({ month, cursor: pageParam }),
     ...CURSOR_PAGINATION,
   });
+}
+
+/** Whether one of the latest transactions is a top-up that may already have been paid. */
+export function useHasPendingTopUp(): boolean {
+  const transactions = useTransactions(getCurrentMonth()).data?.pages[0]?.items ?? [];
+  return transactions.some(({ type, state }) => type === 'topup' && state === 'pending');
 }
 
 export function useCashReport(period: string): UseQueryResult<CashReport> {

@@ -23,7 +23,7 @@ export const common = {
   notCached: 'تحتاج اتصالاً بالإنترنت',
   notCachedMessage: 'سيتم التحميل تلقائياً عند عودة الاتصال.',
   noResults: 'لا توجد نتائج',
-  noResultsMessage: 'لا شيء يطابق «{{searchTerm}}». جرّب بحثاً أقصر.',
+  noResultsMessage: 'لا شيء يطابق «{{searchTerm}}». جرّب حروفاً أقل.',
   clearSearch: 'مسح البحث',
   showPassword: 'إظهار كلمة المرور',
   hidePassword: 'إخفاء كلمة المرور',
@@ -40,4 +40,7 @@ export const common = {
   sending: 'جارٍ الإرسال…',
   sendAgain: 'أرسل مجدداً',
   openSettings: 'افتح الإعدادات',
+  unansweredTitle: 'ربما تم الإرسال',
+  unansweredMessage: 'لم يصلنا رد بعد. إذا خرجت فتأكد أنه غير موجود قبل إدخاله من جديد.',
+  leave: 'الخروج على أي حال',
 };

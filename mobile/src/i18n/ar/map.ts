@@ -8,4 +8,5 @@ export const map = {
   pickerHint: 'حرّك الخريطة حتى يكون الدبوس على الباب',
   pickerWithoutMap: 'لم يتم تحميل الخريطة. العنوان يكفي بدونها.',
   useSpot: 'اعتماد هذا الموقع',
+  backToAddress: 'العودة إلى العنوان',
 };

@@ -9,7 +9,7 @@ export const newOrder = {
   saveCustomer: 'حفظ العميل',
   alreadySaved: 'هذا الرقم محفوظ باسم {{name}}. التعديلات هنا لهذا الطلب فقط.',
   replaceCustomerTitle: 'تغيير العميل؟',
-  replaceCustomerMessage: 'سيتم مسح الاسم والرقم والعنوان من هذا الطلب.',
+  replaceCustomerMessage: 'سيتم مسح الاسم والرقم والعنوان ومبلغ التحصيل من هذا الطلب.',
   replaceCustomer: 'تغيير العميل',
   package: 'الشحنة',
   packagePlaceholder: 'محتوى الشحنة (اختياري)',
@@ -21,6 +21,6 @@ export const newOrder = {
   shortfall: 'ينقصك {{amount}} د.ك',
   send: 'إرسال الطلب',
   paste: 'لصق',
-  pasted: 'تمت التعبئة من الرسالة. راجعها قبل الإرسال.',
+  pasted: 'تم اللصق. راجع البيانات قبل الإرسال.',
   emptyClipboard: 'انسخ رسالة العميل أولاً، ثم اضغط «لصق».',
 };

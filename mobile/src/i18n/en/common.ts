@@ -23,7 +23,7 @@ export const common = {
   notCached: 'This needs a connection',
   notCachedMessage: 'It will load by itself when you’re back online.',
   noResults: 'No results',
-  noResultsMessage: 'Nothing matches “{{searchTerm}}”. Try a shorter search.',
+  noResultsMessage: 'Nothing matches “{{searchTerm}}”. Try fewer letters.',
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -40,4 +40,8 @@ export const common = {
   sending: 'Sending…',
   sendAgain: 'Send again',
   openSettings: 'Open settings',
+  unansweredTitle: 'This may have gone through',
+  unansweredMessage:
+    'We haven’t had an answer yet. If you leave, check that it isn’t there before you enter it again.',
+  leave: 'Leave anyway',
 };

@@ -8,4 +8,5 @@ export const map = {
   pickerHint: 'Move the map until the pin is on the door',
   pickerWithoutMap: 'The map hasn’t loaded. The address works without a pin.',
   useSpot: 'Use this spot',
+  backToAddress: 'Back to the address',
 };

@@ -9,7 +9,8 @@ export const newOrder = {
   saveCustomer: 'Save customer',
   alreadySaved: 'This number is saved as {{name}}. Changes here apply to this order only.',
   replaceCustomerTitle: 'Replace this customer?',
-  replaceCustomerMessage: 'The name, number and address on this order will be cleared.',
+  replaceCustomerMessage:
+    'The name, number, address and cash amount on this order will be cleared.',
   replaceCustomer: 'Replace',
   package: 'Package',
   packagePlaceholder: 'What’s inside? (optional)',
@@ -21,6 +22,6 @@ export const newOrder = {
   shortfall: 'You need {{amount}} KWD more',
   send: 'Send order',
   paste: 'Paste',
-  pasted: 'Filled from the message. Check it before you send.',
+  pasted: 'Pasted. Check the details before you send.',
   emptyClipboard: 'Copy your customer’s message first, then tap Paste.',
 };

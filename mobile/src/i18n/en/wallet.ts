@@ -32,5 +32,5 @@ export const wallet = {
   toppedUp: '{{amount}} KWD added to your wallet',
   paymentFailed: 'The payment didn’t go through. Try another card.',
   paymentPending:
-    'We haven’t received this payment yet. If you paid, your balance will update by itself.',
+    'An earlier top-up is waiting for payment. If you paid it, your balance will update by itself.',
 };
