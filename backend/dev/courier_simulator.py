@@ -7,8 +7,8 @@ import httpx
 import structlog
 
 from app.core.enums import OrderStatus
-from app.schemas.base import Page
-from app.schemas.delivery_companies import AssignedOrder, CourierEventResult, Offer
+from app.schemas.delivery_companies import AssignedOrder, CourierEventResult
+from dev.proof_photo import draw_proof_photo
 from dev.sample_data import DRIVERS, Point, get_area_center
 
 POLL_INTERVAL_SECONDS = 2
@@ -17,6 +17,7 @@ PICKUP_DELAY_SECONDS = 20
 DEPARTURE_DELAY_SECONDS = 10
 POSITION_INTERVAL_SECONDS = 3
 POSITION_COUNT = 23
+UNFINISHED_STATUSES = (OrderStatus.ACCEPTED, OrderStatus.PICKED_UP, OrderStatus.IN_TRANSIT)
 
 logger = structlog.get_logger()
 
@@ -48,12 +49,15 @@ class CourierSimulator:
                     tasks.create_task(self._run_delivery(order_id))
 
     async def _fetch_order_ids(self) -> set[str]:
+        """Return the offers, and the deliveries that are unfinished, such as after a restart."""
         try:
-            response = (await self._client.get("/offers?limit=100")).raise_for_status()
+            offers = (await self._client.get("/offers?limit=100")).raise_for_status().json()
+            orders = (await self._client.get("/orders?limit=100")).raise_for_status().json()
         except httpx.HTTPError as error:
             logger.warning("simulator_poll_failed", cause=type(error).__name__)
             return set()
-        return {str(offer.id) for offer in Page[Offer].model_validate(response.json()).items}
+        unfinished = [order for order in orders["items"] if order["status"] in UNFINISHED_STATUSES]
+        return {item["id"] for item in offers["items"] + unfinished}
 
     async def _run_delivery(self, order_id: str) -> None:
         try:
@@ -79,6 +83,9 @@ class CourierSimulator:
             position = interpolate_point(start, end, index / POSITION_COUNT)
             response = await self._client.put(f"/orders/{order_id}/position", json=position)
             response.raise_for_status()
+
+        files = {"file": draw_proof_photo()}
+        (await self._client.put(f"/orders/{order_id}/proof-photo", files=files)).raise_for_status()
         await self._post_event(order_id, OrderStatus.DELIVERED, **end)
 
     async def _post_event(

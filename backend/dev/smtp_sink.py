@@ -10,6 +10,9 @@ from pydantic import BaseModel
 from app.core.settings import ServerSettings
 from dev.settings import LOOPBACK_ADDRESS
 
+# Invite this address to see a failed send.
+REFUSED_RECIPIENT = "refused@example.com"
+
 
 class ReceivedEmail(BaseModel):
     recipient: str
@@ -34,6 +37,8 @@ class SmtpSink:
 
     # aiosmtpd finds its hooks by name.
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        if REFUSED_RECIPIENT in envelope.rcpt_tos:
+            return "550 No such mailbox"
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         text, html = (part.get_content() for part in message.iter_parts())
         email = ReceivedEmail(
