@@ -1,5 +1,6 @@
 import pytest
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import OperationalError
 
 from app.database.engine import use_custom_plans
 from tests.fixtures.database import POOL_SIZE
@@ -20,6 +21,21 @@ async def test_autocommit_does_not_outlast_its_session(context):
         await count_transactions(context.autocommit_session_factory)
 
     assert await count_transactions(context.session_factory) == 1
+
+
+async def test_connection_left_in_autocommit_is_not_reused(context):
+    async with context.engine.connect() as connection:
+        await (await connection.get_raw_connection()).driver_connection.set_autocommit(True)
+
+    counts = {await count_transactions(context.session_factory) for _ in range(POOL_SIZE)}
+
+    assert counts == {1}
+
+
+async def test_lost_autocommit_connection_raises_operational_error(context):
+    with pytest.raises(OperationalError):
+        async with context.autocommit_session_factory.begin() as session, use_custom_plans(session):
+            await session.execute(select(func.pg_terminate_backend(func.pg_backend_pid())))
 
 
 async def test_repeated_statement_is_not_prepared_under_custom_plans(context):

@@ -3,6 +3,9 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from sqlalchemy import event
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -16,7 +19,7 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -25,6 +28,14 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Responses give times in UTC, whatever time zone the database server is set to.
         connect_args={"options": "-c timezone=UTC"},
     )
+    event.listen(engine.sync_engine.pool, "checkout", discard_autocommit_connection)
+    return engine
+
+
+def discard_autocommit_connection(connection: DBAPIConnection, *_pool_state: object) -> None:
+    """A task cancelled while it enables autocommit returns its connection without a reset."""
+    if connection.autocommit:
+        raise DisconnectionError("a pooled connection has autocommit=True")
 
 
 def create_session_factory(engine: AsyncEngine, **execution_options: str) -> SessionFactory:
