@@ -1,18 +1,11 @@
 """Runs migrations against DATABASE_URL, or the URL that a caller puts in config.attributes."""
 
-import importlib
-import pkgutil
-
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-from app import models
+import app.models  # noqa: F401 - registers every table on TableBase.metadata
 from app.core.settings import DatabaseSettings
 from app.database.table_base import TableBase
-
-# Importing a model module registers its tables on TableBase.metadata.
-for module in pkgutil.iter_modules(models.__path__):
-    importlib.import_module(f"{models.__name__}.{module.name}")
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 

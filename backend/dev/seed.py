@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,12 +26,20 @@ async def seed_database(context: ServerContext, company_key: str) -> None:
     password_hash = await context.password_hasher.hash_password(sample_data.TEST_PASSWORD)
     opened_at = context.clock() - timedelta(days=HISTORY_DAY_COUNT + 1)
     async with context.session_factory.begin() as session:
+        await check_is_dev_database(session)
         company = await upsert_company(session, company_key, opened_at)
         if await find_account_by_email(session, sample_data.OWNER_EMAIL):
             return
         actors = await seed_business(context, session, password_hash, opened_at)
         company_actor = CompanyActor(company.id, company.name)
         await OrderHistorySeeder(context, session, company_actor, actors).seed_history()
+
+
+async def check_is_dev_database(session: AsyncSession) -> None:
+    """Keep the test logins and the courier simulator away from a database with real merchants."""
+    is_seeded = exists().where(DeliveryCompany.name == sample_data.COMPANY_NAME)
+    if await session.scalar(select(select(Account).exists() & ~is_seeded)):
+        raise RuntimeError("DATABASE_URL has accounts but no test data; use an empty database")
 
 
 async def upsert_company(session: AsyncSession, key: str, now: datetime) -> DeliveryCompany:

@@ -1,3 +1,9 @@
+from decimal import Decimal
+
+import pytest
+
+from app.core.errors import RecordNotFoundError
+from app.services.top_ups import credit_bank_transfer
 from tests.helpers import (
     PASSWORD,
     advance_order,
@@ -63,6 +69,14 @@ async def test_owner_deletion_erases_personal_data_and_keeps_the_ledger(
     ]
     assert [value for value in personal_values if value in stored_text] == []
     assert "-1.750" in stored_text
+
+
+async def test_closed_business_refuses_writes(context, owner_client, business_id):
+    await delete_account(owner_client, forfeited_balance_kwd="10.000")
+
+    with pytest.raises(RecordNotFoundError, match="is closed"):
+        async with context.session_factory.begin() as session:
+            await credit_bank_transfer(session, business_id, Decimal(5), "TR-1", context.clock())
 
 
 async def test_staff_deletion_keeps_their_orders_without_their_name(owner_client, staff_client):

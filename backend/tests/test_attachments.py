@@ -74,6 +74,16 @@ async def test_merchant_reads_the_companys_proof_photo(owner_client, company_cli
     assert response.headers["Content-Type"] == "image/jpeg"
 
 
+async def test_proof_photo_is_refused_an_hour_after_delivery(clock, company_client, order):
+    await advance_order(company_client, order, "delivered")
+    clock.advance_time(minutes=61)
+
+    path = f"/delivery-company/orders/{order['id']}/proof-photo"
+    response = await company_client.put(path, files={"file": encode_image("JPEG")})
+
+    assert get_error(response) == (409, "order_ended")
+
+
 async def test_merchant_cannot_upload_a_proof_photo(owner_client, order):
     path = f"/orders/{order['id']}/attachments/proof_photo"
 

@@ -29,8 +29,8 @@ async def test_simultaneous_orders_never_overdraw(owner_client):
     assert (await get_json(owner_client, "/wallet"))["available_kwd"] == "1.250"
 
 
-async def test_one_of_many_accepts_wins(create_company, order):
-    clients = [await create_company(f"Company {index}") for index in range(8)]
+async def test_one_of_many_accepts_wins(create_company_client, order):
+    clients = [await create_company_client(f"Company {index}") for index in range(8)]
 
     responses = await asyncio.gather(*(post_event(client, order, "accepted") for client in clients))
 

@@ -41,6 +41,22 @@ async def test_accept_shows_the_company_and_driver(owner_client, company_client,
     assert (detail["company_name"], detail["driver_name"]) == ("Falcon Express", "Yousef")
 
 
+@pytest.mark.parametrize(
+    ("driver_name", "expected_phone"),
+    [(None, "+96555550201"), ("Yousef", "+96555550201"), ("Ravi", None)],
+)
+async def test_driver_phone_is_kept_only_for_the_same_driver(
+    company_client, order, driver_name, expected_phone
+):
+    await post_event(
+        company_client, order, "accepted", driver_name="Yousef", driver_phone="55550201"
+    )
+
+    response = await post_event(company_client, order, "picked_up", driver_name=driver_name)
+
+    assert response.json()["order"]["driver_phone"] == expected_phone
+
+
 @pytest.mark.parametrize("status", ["accepted", "picked_up"])
 async def test_only_the_first_company_may_report(
     company_client, other_company_client, order, status

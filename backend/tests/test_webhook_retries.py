@@ -3,6 +3,8 @@ import json
 
 import httpx
 import pytest
+from cryptography.fernet import Fernet
+from pydantic import SecretStr
 
 from app.workers.delete_expired_rows import delete_expired_rows
 from app.workers.deliver_webhooks import WebhookDispatcher
@@ -180,3 +182,14 @@ async def test_delivered_message_is_deleted_after_30_days(
     await delete_expired_rows(context)
 
     assert endpoint.requests[0].headers["webhook-id"] not in await dump_tables(engine)
+
+
+async def test_secret_of_another_encryption_key_is_logged_as_a_failure(
+    context, monkeypatch, webhook, order, deliver_webhooks, read_log
+):
+    other_key = SecretStr(Fernet.generate_key().decode())
+    monkeypatch.setattr(context.settings, "encryption_key", other_key)
+
+    await deliver_webhooks()
+
+    assert await read_log("failure") == ["secret_unreadable"]

@@ -47,6 +47,15 @@ async def test_redirect_is_a_failure(send_payload, endpoint):
     assert (await send_payload()).failure == "error_status"
 
 
+async def test_redirect_with_a_malformed_location_is_a_failure(send_payload, endpoint):
+    async def build_redirect(_request):
+        return httpx.Response(302, headers={"Location": "https:path"})
+
+    endpoint.build_response = build_redirect
+
+    assert (await send_payload()).failure == "error_status"
+
+
 async def test_unknown_host_is_named(send_payload, endpoint):
     endpoint.addresses = []
 

@@ -8,11 +8,12 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from structlog.contextvars import get_contextvars
 
 from app.core.error_codes import ErrorCode
 from app.core.errors import CodedError, DatabaseUnavailableError
+from app.database.engine import DATABASE_UNAVAILABLE_ERRORS
 from app.schemas.base import ErrorResponse
 from app.schemas.validation_errors import convert_validation_errors
 
@@ -63,20 +64,22 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
     return build_error_response(error.status_code, body, error.headers)
 
 
-async def handle_database_error(_request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
+async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
     logger.error("database_unavailable", cause=type(error.__cause__ or error).__name__)
     return build_coded_response(DatabaseUnavailableError("the database is unavailable"))
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     body = ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message="unexpected server error")
-    return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+    # Starlette sends this response outside every middleware.
+    headers = {"X-Request-Id": get_contextvars()["request_id"]}
+    return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(CodedError)(handle_coded_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(exc.OperationalError)(handle_database_error)
-    app.exception_handler(exc.TimeoutError)(handle_database_error)
+    for error_type in DATABASE_UNAVAILABLE_ERRORS:
+        app.exception_handler(error_type)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)

@@ -99,6 +99,7 @@ class WebhookFailure(StrEnum):
     HOST_NOT_FOUND = auto()
     CONNECTION_FAILED = auto()
     DESTINATION_BLOCKED = auto()
+    SECRET_UNREADABLE = auto()
 
 
 class Language(StrEnum):

@@ -1,6 +1,7 @@
 """Checks an uploaded image and re-encodes it without its metadata."""
 
 import asyncio
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
@@ -32,8 +33,8 @@ class SanitizedImage:
 async def sanitize_image(content: bytes) -> SanitizedImage:
     try:
         return await asyncio.wrap_future(DECODING_EXECUTOR.submit(reencode_image, content))
-    # Pillow's decoders raise all three for corrupt data.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow raises each of these for corrupt pixels or metadata.
+    except (OSError, SyntaxError, ValueError, TypeError, struct.error) as error:
         raise InvalidFieldsError(
             "file: expected a complete JPEG, PNG or WebP image",
             fields={"file": FieldErrorCode.UNREADABLE_IMAGE},

@@ -3,9 +3,8 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import event
+from sqlalchemy import event, exc
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -16,6 +15,8 @@ from sqlalchemy.ext.asyncio import (
 from app.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
+# A lost connection, and an exhausted pool.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -35,7 +36,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
 def discard_autocommit_connection(connection: DBAPIConnection, *_pool_state: object) -> None:
     """A task cancelled while it enables autocommit returns its connection without a reset."""
     if connection.autocommit:
-        raise DisconnectionError("a pooled connection has autocommit=True")
+        raise exc.DisconnectionError("a pooled connection has autocommit=True")
 
 
 def create_session_factory(engine: AsyncEngine, **execution_options: str) -> SessionFactory:

@@ -24,6 +24,8 @@ class Business(TableBase):
     phone: Mapped[str]
     type: Mapped[BusinessType]
     created_at: Mapped[datetime]
+    # Set when the owner deletes their account. The row stays for the ledger.
+    closed_at: Mapped[datetime | None]
 
     # Running totals of the ledger. The `wallet` view computes the same values from its rows.
     balance_kwd: Mapped[Decimal] = mapped_column(Numeric(14, 3), default=ZERO_KWD)

@@ -16,32 +16,23 @@ from app.models.orders import Order
 WAIT_IN_QUEUE = func.pg_advisory_xact_lock(func.uuid_hash(Business.id))
 # FOR NO KEY UPDATE. Under READ COMMITTED, only statements that start after the lock is granted
 # see the previous holder's writes, so callers read all other state after this statement.
-LOCK_BUSINESS = (
-    select(Business, WAIT_IN_QUEUE)
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
-LOCK_BUSINESS_BY_ID = LOCK_BUSINESS.where(Business.id == bindparam("business_id"))
-LOCK_ROW = LOCK_BUSINESS.with_only_columns(Business.id, WAIT_IN_QUEUE)
+LOCK_ROW = select(Business.id, WAIT_IN_QUEUE).with_for_update(key_share=True)
 LOCK_ROW_BY_ID = LOCK_ROW.where(Business.id == bindparam("business_id"))
+LOCK_OPEN_ROW_BY_ID = LOCK_ROW_BY_ID.where(Business.closed_at.is_(None))
 LOCK_ROW_BY_ORDER_ID = LOCK_ROW.where(
     Business.id
     == select(Order.business_id).where(Order.id == bindparam("order_id")).scalar_subquery()
 )
 
 
-async def lock_business(session: AsyncSession, business_id: UUID) -> Business:
-    parameters = {"business_id": business_id}
-    business: Business | None = await session.scalar(LOCK_BUSINESS_BY_ID, parameters)
-    if business is None:
-        raise RecordNotFoundError(f"business_id={business_id} does not exist")
-    return business
+async def lock_business(session: AsyncSession, business_id: UUID) -> None:
+    """Also refuses a business that was closed while the caller waited for the lock."""
+    if await find_row(session, LOCK_OPEN_ROW_BY_ID, {"business_id": business_id}) is None:
+        raise RecordNotFoundError(f"business_id={business_id} does not exist or is closed")
 
 
-async def lock_business_row(session: AsyncSession, business_id: UUID) -> None:
-    """Take the same lock as lock_business, without the cost of loading an instance."""
-    if await find_row(session, LOCK_ROW_BY_ID, {"business_id": business_id}) is None:
-        raise RecordNotFoundError(f"business_id={business_id} does not exist")
+async def lock_open_or_closed_business(session: AsyncSession, business_id: UUID) -> None:
+    await session.execute(LOCK_ROW_BY_ID, {"business_id": business_id})
 
 
 async def lock_business_of_order(session: AsyncSession, order_id: UUID) -> UUID:

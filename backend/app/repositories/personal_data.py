@@ -1,5 +1,6 @@
 """Erases what identifies people. The ledger, and the orders that it refers to, keep their rows."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
@@ -31,10 +32,10 @@ ERASED_ORDER = {
 }
 
 
-async def erase_business_data(session: AsyncSession, business_id: UUID) -> None:
+async def erase_business_data(session: AsyncSession, business_id: UUID, now: datetime) -> None:
     account_ids = select(Member.account_id).where(Member.business_id == business_id)
     statements = [
-        update(Business).where(Business.id == business_id).values(name="", phone=""),
+        update(Business).where(Business.id == business_id).values(name="", phone="", closed_at=now),
         update(Order).where(Order.business_id == business_id).values(ERASED_ORDER),
         update(PickupLocation)
         .where(PickupLocation.business_id == business_id)

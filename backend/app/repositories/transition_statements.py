@@ -5,7 +5,7 @@ They run on one snapshot, so none sees another's rows, and no two may write the 
 
 from typing import TypeVar
 
-from sqlalchemy import BindParameter, Text, any_, bindparam, delete, func, select, update
+from sqlalchemy import BindParameter, Text, any_, bindparam, case, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -40,20 +40,24 @@ TIMED_POINT = {
     "lng": bind_value("lng", StatusEvent.lng),
     "at": AT,
 }
-OPTIONAL_ORDER_COLUMNS = (
-    Order.cancel_reason,
-    Order.company_id,
-    Order.company_name,
-    Order.driver_name,
-    Order.driver_phone,
-)
+OPTIONAL_ORDER_COLUMNS = (Order.cancel_reason, Order.company_id, Order.company_name)
+DRIVER_NAME = bind_value("driver_name", Order.driver_name)
+DRIVER_PHONE = bind_value("driver_phone", Order.driver_phone)
+DRIVER = {
+    "driver_name": func.coalesce(DRIVER_NAME, Order.driver_name),
+    # A new driver never inherits the previous driver's phone.
+    "driver_phone": case(
+        (Order.driver_name != DRIVER_NAME, DRIVER_PHONE),
+        else_=func.coalesce(DRIVER_PHONE, Order.driver_phone),
+    ),
+}
 
 ORDER_JSON = build_json_text(*Order.get_columns(OrderResponse.model_fields)).label("json")
 SELECT_ORDER_JSON = select(ORDER_JSON).where(Order.id == ORDER_ID)
 UPDATED_ORDER = (
     update(Order)
     .filter_by(business_id=BUSINESS_ID, id=ORDER_ID)
-    .values(status=STATUS, status_changed_at=AT, updated_at=AT)
+    .values(status=STATUS, status_changed_at=AT, updated_at=AT, **DRIVER)
     .values(
         {
             column: func.coalesce(bind_value(column.key, column), column)
@@ -108,6 +112,6 @@ INSERT_RELEASE = INSERT_TRANSACTION.values(
 CLOSE_HOLD = (
     update(WalletTransaction)
     .filter_by(**ORDER_KEY, type=TransactionType.HOLD)
-    .values(state=TransactionState.DONE)
+    .values(state=TransactionState.DONE, at=AT)
 )
-CHARGE_HOLD = CLOSE_HOLD.values(type=TransactionType.CHARGE, at=AT)
+CHARGE_HOLD = CLOSE_HOLD.values(type=TransactionType.CHARGE)

@@ -46,9 +46,5 @@ async def lock_message(
     return await session.scalar(statement.with_for_update())
 
 
-async def delete_finished_messages(session: AsyncSession, created_before: datetime) -> None:
-    await session.execute(
-        delete(WebhookMessage).where(
-            WebhookMessage.created_at < created_before, WebhookMessage.next_attempt_at.is_(None)
-        )
-    )
+async def delete_old_messages(session: AsyncSession, created_before: datetime) -> None:
+    await session.execute(delete(WebhookMessage).where(WebhookMessage.created_at < created_before))

@@ -9,7 +9,7 @@ from app.schemas.base import ResponseBody
 from app.schemas.fields import MONTH_PATTERN, Kwd, parse_month
 from app.schemas.wallet import MonthQuery
 
-PERIOD_PATTERN = r"^2[0-9]{3}-(0[1-9]|1[0-2])(-(0[1-9]|[12][0-9]|3[01]))?$"
+PERIOD_PATTERN = MONTH_PATTERN.removesuffix("$") + r"(-(0[1-9]|[12][0-9]|3[01]))?$"
 
 
 def parse_period(period: str) -> TimeRange:

@@ -9,7 +9,7 @@ from app.core.errors import ActiveOrdersError, BalanceUnconfirmedError, TopUpPen
 from app.core.money import format_kwd
 from app.models.businesses import Business
 from app.repositories.accounts import delete_account_row, lock_account
-from app.repositories.businesses import find_membership, lock_business
+from app.repositories.businesses import find_membership, lock_business, read_business
 from app.repositories.events import notify_business_change
 from app.repositories.orders import has_active_order
 from app.repositories.personal_data import erase_business_data, erase_creator_name
@@ -25,13 +25,15 @@ async def delete_own_account(
 ) -> None:
     await verify_current_password(context, caller.email, body.current_password)
     async with context.session_factory.begin() as session:
+        # The business before the account, in the order of remove_staff, so that none deadlocks.
+        if membership := await find_membership(session, caller.id):
+            await lock_business(session, membership.Business.id)
         await lock_account(session, caller.id)
-        membership = await find_membership(session, caller.id)
-        if membership:
-            business = await lock_business(session, membership.Business.id)
+        if membership := await find_membership(session, caller.id):
+            business = await read_business(session, membership.Business.id)
             if membership.Member.role is MemberRole.OWNER:
                 await check_business_can_close(session, business, body.forfeited_balance_kwd)
-                await erase_business_data(session, business.id)
+                await erase_business_data(session, business.id, context.clock())
             else:
                 await erase_creator_name(session, business.id, caller.email)
             await notify_business_change(session, business.id)

@@ -41,7 +41,7 @@ class ChangeListener:
         while True:
             try:
                 await self._forward_notifications()
-            except psycopg.OperationalError as error:
+            except psycopg.Error as error:
                 logger.warning("change_listener_disconnected", cause=type(error).__name__)
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

@@ -1,14 +1,16 @@
-"""Applies what a delivery company reports: status events and positions."""
+"""Applies what a delivery company reports: status events, positions, drivers and photos."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.enums import OrderStatus, OrderTab
+from app.core.enums import AttachmentKind, OrderStatus, OrderTab
 from app.core.errors import OrderEndedError, OrderTakenError, StatusSkippedError
+from app.core.images import SanitizedImage
 from app.models.events import CourierPosition
 from app.models.orders import Order
+from app.repositories.attachments import save_attachment
 from app.repositories.businesses import lock_business_of_order
 from app.repositories.company_orders import read_assigned_order
 from app.repositories.events import notify_business_change
@@ -24,6 +26,7 @@ from app.schemas.delivery_companies import (
 from app.services.callers import CompanyActor
 from app.services.order_transitions import POSITION_STATUSES, transition_order
 
+PROOF_PHOTO_WINDOW = timedelta(hours=1)
 ABORTED_STATUSES = (OrderStatus.CANCELLED, OrderStatus.EXPIRED)
 DELIVERY_SEQUENCE = (
     OrderStatus.BROADCAST,
@@ -105,6 +108,22 @@ async def change_driver(
     order.assign_columns(driver.model_dump())
     order.updated_at = now
     return order
+
+
+async def save_proof_photo(
+    session: AsyncSession,
+    company: CompanyActor,
+    order_id: UUID,
+    image: SanitizedImage,
+    now: datetime,
+) -> None:
+    order = await read_assigned_order(session, company.id, order_id)
+    if order.tab is not OrderTab.ACTIVE and now > order.status_changed_at + PROOF_PHOTO_WINDOW:
+        raise OrderEndedError(
+            f"order_id={order_id} ended more than {PROOF_PHOTO_WINDOW} ago",
+            details={"current_status": order.status},
+        )
+    await save_attachment(session, order, AttachmentKind.PROOF_PHOTO, image)
 
 
 def check_company_may_report(company: CompanyActor, order: OrderState, now: datetime) -> None:

@@ -21,8 +21,8 @@ async def cancel_order_as_merchant(
     session: AsyncSession, actor: BusinessActor, order_id: UUID, now: datetime
 ) -> None:
     """Cancel an order. Repeating the call changes nothing, so a lost response can be retried."""
-    business = await lock_business(session, actor.business_id)
-    order = await read_order_state(session, business.id, order_id)
+    await lock_business(session, actor.business_id)
+    order = await read_order_state(session, actor.business_id, order_id)
     if order.status is OrderStatus.CANCELLED:
         return
     if order.status not in MERCHANT_CANCELLABLE_STATUSES:

@@ -12,7 +12,7 @@ from app.core.errors import IdempotencyKeyReusedError, PickupRequiredError, Reco
 from app.core.money import ZERO_KWD
 from app.core.pricing import calculate_fee
 from app.database.text_search import build_search_text
-from app.repositories.businesses import lock_business_row
+from app.repositories.businesses import lock_business
 from app.repositories.order_detail import read_order_detail
 from app.repositories.order_prerequisites import OrderPrerequisites, read_order_prerequisites
 from app.repositories.order_transitions import SavedTransition, StatusChange
@@ -44,7 +44,7 @@ async def submit_order(
     fee_kwd = calculate_fee(body.vehicle, body.size)
 
     business_id = actor.business_id
-    await lock_business_row(session, business_id)
+    await lock_business(session, business_id)
     stored = await read_order_prerequisites(session, business_id, body.pickup_id, idempotency_key)
     if stored.existing_order_id:
         check_same_request(stored, request_hash)

@@ -10,7 +10,7 @@ from app.core.error_codes import FieldErrorCode
 from app.core.errors import BusinessExistsError, InvalidFieldsError, OwnerNotRemovableError
 from app.models.businesses import Member
 from app.repositories.accounts import delete_account_row, insert_account, lock_account_by_email
-from app.repositories.businesses import find_membership, lock_business
+from app.repositories.businesses import find_membership, lock_business, read_business
 from app.repositories.events import notify_business_change
 from app.repositories.members import find_member_by_email, lock_invitation, lock_member
 from app.schemas.accounts import CodeRedemptionInput, SignInResponse
@@ -35,7 +35,8 @@ async def send_invitation(context: ServerContext, business_id: UUID, email: str)
     context.mailer.require_host()
     await enforce_rate_limit(context, INVITE_LIMIT, str(business_id))
     async with context.session_factory.begin() as session:
-        business = await lock_business(session, business_id)
+        await lock_business(session, business_id)
+        business = await read_business(session, business_id)
         member = await find_member_by_email(session, business_id, email) or Member(
             business_id=business_id,
             email=email,
@@ -88,6 +89,7 @@ async def redeem_invitation(context: ServerContext, body: CodeRedemptionInput) -
 
 async def remove_staff(session: AsyncSession, business_id: UUID, member_id: UUID) -> None:
     """Withdraw an invitation, or delete a staff account with its sign-ins and close its sockets."""
+    await lock_business(session, business_id)
     member = await lock_member(session, business_id, member_id)
     if member.role is MemberRole.OWNER:
         raise OwnerNotRemovableError(f"member_id={member_id} has role=owner")

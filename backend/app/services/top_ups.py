@@ -4,13 +4,14 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.enums import TransactionState, TransactionType
 from app.core.errors import IdempotencyKeyReusedError, PaymentsUnavailableError
 from app.models.businesses import Business
 from app.models.wallet import WalletTransaction
-from app.repositories.businesses import lock_business
+from app.repositories.businesses import lock_business, lock_open_or_closed_business, read_business
 from app.repositories.top_ups import (
     find_top_up_by_idempotency_key,
     find_top_up_by_payment_ref,
@@ -29,6 +30,8 @@ from app.services.payment_gateway import (
 PAYMENT_TIMEOUT = timedelta(minutes=30)
 PAYMENT_RETURN_PATH = "/payment-return"
 PAYMENT_CALLBACK_PATH = "/payment-callback"
+
+logger = structlog.get_logger()
 
 
 async def start_top_up(
@@ -90,12 +93,15 @@ async def settle_top_up(context: ServerContext, top_up: WalletTransaction) -> Wa
     if state in (top_up.state, TransactionState.PENDING):
         return top_up
     async with context.session_factory.begin() as session:
-        business = await lock_business(session, top_up.business_id)
+        await lock_open_or_closed_business(session, top_up.business_id)
+        business = await read_business(session, top_up.business_id)
         locked_top_up = await read_top_up(session, business.id, top_up.id)
         if locked_top_up.state is TransactionState.DONE:
             return locked_top_up
         if state is TransactionState.DONE:
             await credit_top_up(session, business, locked_top_up, now)
+            if business.closed_at:
+                logger.error("closed_business_paid", top_up_id=str(top_up.id))
         else:
             locked_top_up.state = TransactionState.FAILED
         return locked_top_up
@@ -121,7 +127,8 @@ def derive_top_up_state(
 async def credit_bank_transfer(
     session: AsyncSession, business_id: UUID, amount_kwd: Decimal, reference: str, now: datetime
 ) -> Business:
-    business = await lock_business(session, business_id)
+    await lock_business(session, business_id)
+    business = await read_business(session, business_id)
     if await find_top_up_by_payment_ref(session, reference):
         raise IdempotencyKeyReusedError(f"reference={reference} was already credited")
     top_up = build_top_up(business_id, amount_kwd, now)

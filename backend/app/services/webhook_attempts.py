@@ -3,6 +3,9 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from cryptography.fernet import InvalidToken
+
+from app.core.enums import WebhookFailure
 from app.core.errors import DeliveryInProgressError, RecordNotFoundError
 from app.core.webhook_secrets import build_signature_headers, decrypt_secret
 from app.models.webhooks import Webhook, WebhookDelivery, WebhookMessage
@@ -68,17 +71,25 @@ async def resend_message(
 async def send_leased_message(
     context: ServerContext, webhook: Webhook, leased_message: WebhookMessage
 ) -> AttemptResult:
-    secret = decrypt_secret(context.settings, webhook.encrypted_secret)
-    payload = leased_message.payload
-    headers = build_signature_headers(secret, leased_message.id, payload, context.clock())
-    result = await context.webhook_sender.send_payload(webhook.url, headers, payload)
-
+    result = await post_signed_payload(context, webhook, leased_message)
     async with context.session_factory.begin() as session:
         message = await lock_message(session, webhook.id, leased_message.id)
         # Meanwhile the webhook may have been deleted, or the lease may have passed to another.
         if message and message.leased_until == leased_message.leased_until:
             session.add(record_attempt(message, result, context.clock()))
     return result
+
+
+async def post_signed_payload(
+    context: ServerContext, webhook: Webhook, message: WebhookMessage
+) -> AttemptResult:
+    try:
+        secret = decrypt_secret(context.settings, webhook.encrypted_secret)
+    # ENCRYPTION_KEY has changed.
+    except InvalidToken:
+        return AttemptResult(failure=WebhookFailure.SECRET_UNREADABLE)
+    headers = build_signature_headers(secret, message.id, message.payload, context.clock())
+    return await context.webhook_sender.send_payload(webhook.url, headers, message.payload)
 
 
 def record_attempt(

@@ -31,10 +31,8 @@ class WebhookSender:
     ) -> None:
         self._is_allowed = is_allowed
         self._resolver = resolver
-        self._http_client = httpx.AsyncClient(
-            transport=transport,
-            timeout=None,
-            trust_env=False,
+        # Not an httpx client, which would store cookies, parse redirects and use a proxy.
+        self._transport = transport or httpx.AsyncHTTPTransport(
             # A reused connection to an address would skip the next host name's certificate check.
             limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
         )
@@ -58,11 +56,12 @@ class WebhookSender:
         # getaddrinfo raises UnicodeError for an empty or overlong label.
         except (socket.gaierror, UnicodeError):
             return AttemptResult(failure=WebhookFailure.HOST_NOT_FOUND)
-        except httpx.HTTPError:
+        # httpx does not wrap an ssl.SSLError that follows the handshake.
+        except (httpx.HTTPError, OSError):
             return AttemptResult(failure=WebhookFailure.CONNECTION_FAILED)
 
     async def close_connections(self) -> None:
-        await self._http_client.aclose()
+        await self._transport.aclose()
 
     async def _post_to_host(
         self, url: httpx.URL, headers: dict[str, str], payload: str
@@ -80,7 +79,6 @@ class WebhookSender:
         self, url: httpx.URL, address: IpAddress, headers: dict[str, str], payload: str
     ) -> AttemptResult:
         """Connect to the checked address, so that a second DNS answer cannot redirect the call."""
-        # Built without the client, which would add the cookies of earlier responses.
         request = httpx.Request(
             "POST",
             url.copy_with(host=str(address)),
@@ -94,7 +92,7 @@ class WebhookSender:
             extensions={"sni_hostname": url.raw_host.decode()},
         )
         # The body is never read, because its size is unbounded.
-        response = await self._http_client.send(request, stream=True)
+        response = await self._transport.handle_async_request(request)
         await response.aclose()
         failure = None if response.is_success else WebhookFailure.ERROR_STATUS
         return AttemptResult(status_code=response.status_code, failure=failure)

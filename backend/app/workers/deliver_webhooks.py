@@ -1,9 +1,14 @@
 import asyncio
 from uuid import UUID
 
+import structlog
+
+from app.database.engine import DATABASE_UNAVAILABLE_ERRORS
 from app.repositories.webhook_outbox import read_due_webhook_ids
 from app.services.context import ServerContext
 from app.services.webhook_attempts import send_next_due_message
+
+logger = structlog.get_logger()
 
 
 class WebhookDispatcher:
@@ -31,5 +36,7 @@ class WebhookDispatcher:
         try:
             while await send_next_due_message(self._context, webhook_id):
                 pass
+        except DATABASE_UNAVAILABLE_ERRORS as error:
+            logger.warning("webhook_delivery_interrupted", cause=type(error).__name__)
         finally:
             del self.tasks_by_webhook[webhook_id]

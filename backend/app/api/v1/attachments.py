@@ -7,6 +7,7 @@ from fastapi import APIRouter, Response, UploadFile
 
 from app.api.dependencies import (
     CompanyCaller,
+    Context,
     DetachedCompanyCaller,
     DetachedMerchantCaller,
     MerchantCaller,
@@ -15,11 +16,12 @@ from app.api.dependencies import (
 from app.api.error_responses import describe_errors
 from app.api.uploads import read_upload
 from app.core.enums import AttachmentKind
-from app.core.errors import RecordNotFoundError
+from app.core.errors import OrderEndedError, RecordNotFoundError
 from app.core.images import CONTENT_TYPES, sanitize_image
 from app.repositories.attachments import read_attachment, save_attachment
 from app.repositories.company_orders import read_assigned_order
 from app.repositories.orders import read_order
+from app.services.courier_events import save_proof_photo
 
 BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
 IMAGE_RESPONSE = {"content": dict.fromkeys(CONTENT_TYPES.values(), BINARY_CONTENT)}
@@ -53,14 +55,21 @@ async def get_attached_image(
     return Response(attachment.content, media_type=attachment.content_type)
 
 
-@router.put("/delivery-company/orders/{order_id}/proof-photo", status_code=204)
+@router.put(
+    "/delivery-company/orders/{order_id}/proof-photo",
+    status_code=204,
+    responses=describe_errors(OrderEndedError),
+)
 async def attach_proof_photo(
-    session: Transaction, company: DetachedCompanyCaller, order_id: UUID, file: UploadFile
+    context: Context,
+    session: Transaction,
+    company: DetachedCompanyCaller,
+    order_id: UUID,
+    file: UploadFile,
 ) -> None:
-    """Send it before the `delivered` event, and the merchant sees both at once."""
+    """Send it before the `delivered` event, or at most an hour after it."""
     image = await sanitize_image(await read_upload(file))
-    order = await read_assigned_order(session, company.id, order_id)
-    await save_attachment(session, order, AttachmentKind.PROOF_PHOTO, image)
+    await save_proof_photo(session, company, order_id, image, context.clock())
 
 
 @router.get(

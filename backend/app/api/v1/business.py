@@ -27,6 +27,7 @@ async def create_business(
 async def update_business(
     session: Transaction, owner: OwnerCaller, body: BusinessInput
 ) -> BusinessResponse:
-    business = await lock_business(session, owner.business_id)
+    await lock_business(session, owner.business_id)
+    business = await read_business(session, owner.business_id)
     business.assign_columns(body.model_dump())
     return BusinessResponse.model_validate(business)

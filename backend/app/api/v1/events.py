@@ -4,10 +4,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
 from app.api.dependencies import Context, MemberCaller, Transaction
 from app.core.errors import BusinessRequiredError, UnauthenticatedError
+from app.database.engine import DATABASE_UNAVAILABLE_ERRORS
 from app.schemas.events import EventBatch, SequenceNumber, StreamSubscription
 from app.services.context import ServerContext
 from app.services.event_stream import read_event_batch, stream_event_batches
@@ -46,7 +46,7 @@ async def stream_events(context: Context, websocket: WebSocket) -> None:
         await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
     except* (TimeoutError, ValidationError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* OperationalError:
+    except* DATABASE_UNAVAILABLE_ERRORS:
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         pass

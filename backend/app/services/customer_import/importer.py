@@ -19,7 +19,7 @@ from app.services.context import ServerContext
 from app.services.customer_import.file_parser import CustomerFile, parse_customer_file
 from app.services.customers import build_customer_columns
 
-# A batch is prepared on the event loop, so its size bounds the delay of other requests.
+# A batch holds the business's lock, so its size bounds the delay of that business's orders.
 INSERT_BATCH_SIZE = 1000
 # Bounds the memory and CPU time that simultaneous imports take from other routes.
 PARSING_EXECUTOR = ThreadPoolExecutor(max_workers=2)
@@ -29,8 +29,9 @@ async def preview_customer_file(
     context: ServerContext, business_id: UUID, content: bytes
 ) -> CustomerImportResult:
     customer_file = await parse_in_thread(content)
+    customers = list(customer_file.customers_by_phone.values())
     async with context.session_factory.begin() as session:
-        new_customers = await find_new_customers(session, business_id, customer_file)
+        new_customers = await find_new_customers(session, business_id, customers)
     return build_import_result(customer_file, new_customers)
 
 
@@ -38,15 +39,24 @@ async def import_customer_file(
     context: ServerContext, business_id: UUID, content: bytes
 ) -> CustomerImportResult:
     customer_file = await parse_in_thread(content)
-    now = context.clock()
+    customers = list(customer_file.customers_by_phone.values())
+    new_customers = []
+    for start in range(0, len(customers), INSERT_BATCH_SIZE):
+        batch = customers[start : start + INSERT_BATCH_SIZE]
+        new_customers += await save_new_customers(context, business_id, batch)
+    return build_import_result(customer_file, new_customers)
+
+
+async def save_new_customers(
+    context: ServerContext, business_id: UUID, customers: list[CustomerInput]
+) -> list[CustomerInput]:
     async with context.session_factory.begin() as session:
         await lock_business(session, business_id)
-        new_customers = await find_new_customers(session, business_id, customer_file)
-        for start in range(0, len(new_customers), INSERT_BATCH_SIZE):
-            batch = new_customers[start : start + INSERT_BATCH_SIZE]
-            rows = [build_customer_columns(customer) for customer in batch]
-            await insert_customers(session, business_id, rows, now)
-    return build_import_result(customer_file, new_customers)
+        new_customers = await find_new_customers(session, business_id, customers)
+        if new_customers:
+            rows = [build_customer_columns(customer) for customer in new_customers]
+            await insert_customers(session, business_id, rows, context.clock())
+    return new_customers
 
 
 async def parse_in_thread(content: bytes) -> CustomerFile:
@@ -54,11 +64,11 @@ async def parse_in_thread(content: bytes) -> CustomerFile:
 
 
 async def find_new_customers(
-    session: AsyncSession, business_id: UUID, customer_file: CustomerFile
+    session: AsyncSession, business_id: UUID, customers: list[CustomerInput]
 ) -> list[CustomerInput]:
-    customers_by_phone = customer_file.customers_by_phone
-    saved_phones = await read_saved_phones(session, business_id, list(customers_by_phone))
-    return [customer for phone, customer in customers_by_phone.items() if phone not in saved_phones]
+    phones = [customer.phone for customer in customers]
+    saved_phones = await read_saved_phones(session, business_id, phones)
+    return [customer for customer in customers if customer.phone not in saved_phones]
 
 
 def build_import_result(

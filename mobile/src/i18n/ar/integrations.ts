@@ -82,5 +82,6 @@ export const integrations = {
     host_not_found: 'فشل، العنوان غير موجود',
     connection_failed: 'فشل، تعذّر الاتصال',
     destination_blocked: 'فشل، العنوان ليس عاماً',
+    secret_unreadable: 'فشل، يلزم مفتاح توقيع جديد',
   },
 };

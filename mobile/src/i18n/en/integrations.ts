@@ -70,5 +70,6 @@ export const integrations = {
     host_not_found: 'Failed, address not found',
     connection_failed: 'Failed, couldn’t connect',
     destination_blocked: 'Failed, the address isn’t public',
+    secret_unreadable: 'Failed, the webhook needs a new secret',
   },
 };
