@@ -52,6 +52,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
+    { name: 'benchmark', testDir: 'benchmarks', workers: 1, timeout: 600_000 },
     defineScreenshots('en', 'light'),
     defineScreenshots('ar', 'dark'),
     defineScreenshots('en', 'dark', /@main/),

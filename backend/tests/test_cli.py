@@ -52,7 +52,7 @@ async def test_credit_wallet_names_an_unknown_business(run_command):
 
     result = await run_command("credit-wallet", business_id, "5", "--reference", "NBK-1")
 
-    assert result.stderr == f"Error: business_id={business_id} does not exist\n"
+    assert result.stderr == f"Error: business_id={business_id} does not exist or is closed\n"
 
 
 async def test_check_ledger_passes_on_consistent_wallets(run_command, order):

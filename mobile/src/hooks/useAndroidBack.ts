@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
