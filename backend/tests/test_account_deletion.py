@@ -3,7 +3,9 @@ from decimal import Decimal
 import pytest
 
 from app.core.errors import RecordNotFoundError
+from app.repositories import personal_data
 from app.services.top_ups import credit_bank_transfer
+from app.workers.erase_closed_businesses import erase_closed_businesses
 from tests.helpers import (
     PASSWORD,
     advance_order,
@@ -69,6 +71,20 @@ async def test_owner_deletion_erases_personal_data_and_keeps_the_ledger(
     ]
     assert [value for value in personal_values if value in stored_text] == []
     assert "-1.750" in stored_text
+
+
+async def test_job_erases_the_orders_beyond_the_first_batch(
+    context, engine, monkeypatch, owner_client
+):
+    monkeypatch.setattr(personal_data, "ERASURE_BATCH_SIZE", 2)
+    for _ in range(5):
+        order = await create_order(owner_client, save_customer=True)
+        await post_json(owner_client, f"/orders/{order['id']}/cancel")
+    await delete_account(owner_client, forfeited_balance_kwd="10.000")
+
+    await erase_closed_businesses(context)
+
+    assert "Noura" not in await dump_tables(engine)
 
 
 async def test_closed_business_refuses_writes(context, owner_client, business_id):

@@ -56,6 +56,7 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unerased_order_count", sa.Integer(), nullable=False),
         sa.Column("balance_kwd", sa.Numeric(precision=14, scale=3), nullable=False),
         sa.Column("held_kwd", sa.Numeric(precision=14, scale=3), nullable=False),
         sa.Column("last_order_number", sa.Integer(), nullable=False),

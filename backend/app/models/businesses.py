@@ -26,6 +26,8 @@ class Business(TableBase):
     created_at: Mapped[datetime]
     # Set when the owner deletes their account. The row stays for the ledger.
     closed_at: Mapped[datetime | None]
+    # After closing, the orders numbered from 1 to this still hold personal data.
+    unerased_order_count: Mapped[int] = mapped_column(default=0)
 
     # Running totals of the ledger. The `wallet` view computes the same values from its rows.
     balance_kwd: Mapped[Decimal] = mapped_column(Numeric(14, 3), default=ZERO_KWD)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import UpdateBase, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models.accounts import Account
@@ -16,6 +16,7 @@ from app.models.orders import Order
 from app.models.pickup_locations import PickupLocation
 from app.models.webhooks import Webhook
 
+ERASURE_BATCH_SIZE = 2000
 ERASED_POINT = dict.fromkeys(["lat", "lng"])
 ERASED_ADDRESS = {
     **dict.fromkeys(["block", "street"], ""),
@@ -32,25 +33,50 @@ ERASED_ORDER = {
 }
 
 
-async def erase_business_data(session: AsyncSession, business_id: UUID, now: datetime) -> None:
-    account_ids = select(Member.account_id).where(Member.business_id == business_id)
-    statements = [
-        update(Business).where(Business.id == business_id).values(name="", phone="", closed_at=now),
-        update(Order).where(Order.business_id == business_id).values(ERASED_ORDER),
-        update(PickupLocation)
-        .where(PickupLocation.business_id == business_id)
-        .values(ERASED_PICKUP),
-        update(StatusEvent)
-        .where(StatusEvent.business_id == business_id, StatusEvent.lat.is_not(None))
-        .values(ERASED_POINT),
+async def close_business(session: AsyncSession, business: Business, now: datetime) -> None:
+    """End all access to a locked business, and mark its orders for erase_order_batch."""
+    business.name = business.phone = ""
+    business.closed_at = now
+    business.unerased_order_count = business.last_order_number
+    account_ids = select(Member.account_id).filter_by(business_id=business.id)
+    await execute_bulk_writes(
+        session,
+        update(PickupLocation).filter_by(business_id=business.id).values(ERASED_PICKUP),
         delete(Account).where(Account.id.in_(account_ids)),
         *(
-            delete(model).filter_by(business_id=business_id)
-            for model in (Member, Customer, Attachment, ApiToken, Webhook)
+            delete(model).filter_by(business_id=business.id)
+            for model in (Member, ApiToken, Webhook)
         ),
-    ]
-    for statement in statements:
-        await session.execute(statement, execution_options={"synchronize_session": False})
+    )
+
+
+async def erase_order_batch(session: AsyncSession, business: Business) -> None:
+    """Erase the newest unerased orders of a locked business, and after the last its customers."""
+    remaining_count = max(business.unerased_order_count - ERASURE_BATCH_SIZE, 0)
+    is_in_batch = (Order.business_id == business.id) & Order.number.between(
+        remaining_count + 1, business.unerased_order_count
+    )
+    order_ids = select(Order.id).where(is_in_batch)
+    await execute_bulk_writes(
+        session,
+        update(Order).where(is_in_batch).values(ERASED_ORDER),
+        update(StatusEvent)
+        .filter_by(business_id=business.id)
+        .where(StatusEvent.order_id.in_(order_ids), StatusEvent.lat.is_not(None))
+        .values(ERASED_POINT),
+        delete(Attachment)
+        .filter_by(business_id=business.id)
+        .where(Attachment.order_id.in_(order_ids)),
+    )
+    business.unerased_order_count = remaining_count
+    if remaining_count == 0:
+        await execute_bulk_writes(session, delete(Customer).filter_by(business_id=business.id))
+
+
+async def find_unerased_business_id(session: AsyncSession) -> UUID | None:
+    return await session.scalar(
+        select(Business.id).where(Business.unerased_order_count > 0).limit(1)
+    )
 
 
 async def erase_creator_name(session: AsyncSession, business_id: UUID, email: str) -> None:
@@ -59,3 +85,8 @@ async def erase_creator_name(session: AsyncSession, business_id: UUID, email: st
         .where(Order.business_id == business_id, Order.created_by_name == email)
         .values(created_by_name=None)
     )
+
+
+async def execute_bulk_writes(session: AsyncSession, *statements: UpdateBase) -> None:
+    for statement in statements:
+        await session.execute(statement, execution_options={"synchronize_session": False})

@@ -12,7 +12,7 @@ from app.repositories.accounts import delete_account_row, lock_account
 from app.repositories.businesses import find_membership, lock_business, read_business
 from app.repositories.events import notify_business_change
 from app.repositories.orders import has_active_order
-from app.repositories.personal_data import erase_business_data, erase_creator_name
+from app.repositories.personal_data import close_business, erase_creator_name, erase_order_batch
 from app.repositories.top_ups import has_pending_top_up
 from app.schemas.accounts import AccountDeletionInput
 from app.services.account_passwords import verify_current_password
@@ -33,7 +33,9 @@ async def delete_own_account(
             business = await read_business(session, membership.Business.id)
             if membership.Member.role is MemberRole.OWNER:
                 await check_business_can_close(session, business, body.forfeited_balance_kwd)
-                await erase_business_data(session, business.id, context.clock())
+                await close_business(session, business, context.clock())
+                # The erase_closed_businesses job continues with any further batches.
+                await erase_order_batch(session, business)
             else:
                 await erase_creator_name(session, business.id, caller.email)
             await notify_business_change(session, business.id)
