@@ -24,8 +24,9 @@ def get_dev_database_url() -> str:
 
 def build_scratch_database_url(purpose: str) -> str:
     """Name a disposable database on the server at DATABASE_URL, which is never that database."""
-    url = make_url(get_dev_database_url())
-    return url.set(database=f"tarish_scratch_{purpose}").render_as_string(hide_password=False)
+    url = make_url(get_dev_database_url()).set(database=f"tarish_scratch_{purpose}")
+    # SQLAlchemy leaves a password's spaces unescaped, which libpq refuses.
+    return url.render_as_string(hide_password=False).replace(" ", "%20")
 
 
 def execute_on_server(database_url: str, statement: sql.SQL) -> None:
