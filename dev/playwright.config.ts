@@ -7,7 +7,7 @@ const PREVIEW_DIRECTORY = path.join(__dirname, 'dist');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
-export const BASE_URL = `http://127.0.0.1:${PORT}`;
+const BASE_URL = `http://127.0.0.1:${PORT}`;
 export const COMPANY_KEY = 'tarish_dc_end_to_end_tests';
 
 function findChromium(): string {

@@ -1,7 +1,7 @@
 import { useColorScheme } from 'nativewind';
 import palettes from './palette.json';
 
-export type Palette = typeof palettes.light;
+type Palette = typeof palettes.light;
 export type ColorName = keyof Palette;
 /** Each tone has a `-text` color and a `-container` color in the palette. */
 export type Tone = 'primary' | 'warning' | 'info' | 'accent' | 'success' | 'danger' | 'neutral';

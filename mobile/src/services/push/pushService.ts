@@ -1,7 +1,7 @@
 import type { OrderEvent } from '@/api/generated';
 
 /** The status changes that arrived together: one when live, several after a gap. */
-export type PushMessage = { events: OrderEvent[] };
+type PushMessage = { events: OrderEvent[] };
 
 export type OrderNotification = {
   title: string;
