@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { fetchMissedEvents } from '@/api/eventFeed';
 import { useDeviceSettings } from '@/store/deviceSettings';
 import { useFakePush } from '../fakePush';
-import { api, renderSignedInApp, services, streamEvents, tapButton } from './support/renderApp';
+import {
+  api,
+  renderSignedInApp,
+  services,
+  streamEvents,
+  tapButton,
+  tapTab,
+} from './support/renderApp';
 
 const listTitles = () => useFakePush.getState().notifications.map(({ title }) => title);
 

@@ -9,6 +9,7 @@ import {
   renderSignedInApp,
   services,
   tapButton,
+  tapTab,
 } from './support/renderApp';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { api, renderSignedInApp, tapButton } from './support/renderApp';
+import { api, renderSignedInApp, tapTab } from './support/renderApp';
 import { buildAccount } from './support/sampleRecords';
 
 describe.each([
@@ -14,7 +14,7 @@ describe.each([
     api.account = buildAccount(role);
     await renderSignedInApp();
 
-    await tapButton(tab);
+    await tapTab(tab);
 
     await screen.findByText(loadedText);
     expect(screen.queryAllByRole('button', { name: ownerControls })).toHaveLength(expectedCount);

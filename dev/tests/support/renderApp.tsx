@@ -8,6 +8,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { useDeviceSettings } from '@/store/deviceSettings';
 import { SIGNED_OUT_STATE, useSignInState } from '@/store/signInState';
@@ -74,6 +75,11 @@ export async function renderSignedInApp() {
 
 export async function tapButton(name) {
   await user.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+export async function tapTab(name) {
+  // React Navigation gives a tab the button role on iOS.
+  await user.press(await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 }
 
 export async function selectOption(name) {
