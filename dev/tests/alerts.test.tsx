@@ -86,7 +86,8 @@ it('links to the system settings when notifications are denied', async () => {
   useFakePush.setState({ permission: 'denied' });
   await renderSignedInApp();
 
-  for (const name of ['More', /Settings/]) await tapButton(name);
+  await tapTab('More');
+  await tapButton(/Settings/);
 
   expect(await screen.findByRole('link', { name: 'Open settings' })).toBeOnTheScreen();
 });

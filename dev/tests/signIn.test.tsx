@@ -62,7 +62,8 @@ it('removes the token and the cache at sign-out', async () => {
   await renderSignedInApp();
   await screen.findByText('No orders yet');
 
-  for (const name of ['More', /Settings/, 'Sign out']) await tapButton(name);
+  await tapTab('More');
+  for (const name of [/Settings/, 'Sign out']) await tapButton(name);
   await screen.findByText('Sign out?');
   await tapButton('Sign out');
 

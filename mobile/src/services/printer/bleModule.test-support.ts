@@ -77,7 +77,7 @@ function receiveChunk(chunk: Buffer) {
   if (bluetooth.isConnected) bluetooth.receivedChunks.push(chunk);
 }
 
-class EventEmitter {
+export class EventEmitter {
   addListener(eventName: string, listener: (payload: unknown) => void) {
     nativeEvents.on(eventName, listener);
     return { remove: () => nativeEvents.off(eventName, listener) };
