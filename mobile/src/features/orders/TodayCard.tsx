@@ -7,7 +7,6 @@ import { LabeledValue } from '@/components/LabeledValue';
 import { Skeleton, SkeletonBar } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useWallet } from '@/features/wallet/walletQueries';
-import { mergeClasses } from '@/utils/mergeClasses';
 import { useDailySummary } from './orderQueries';
 
 // The width, in points at the default font scale, that three large figures need.
@@ -18,8 +17,7 @@ export function TodayCard(): ReactNode {
   const summary = useDailySummary();
   const wallet = useWallet();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LARGE_FIGURE_WIDTH;
-  const variant = isNarrow ? 'label' : 'heading';
+  const variant = width / fontScale < MIN_LARGE_FIGURE_WIDTH ? 'label' : 'heading';
 
   if (!summary.data || !wallet.data) {
     if (summary.isError || wallet.isError) return null;
@@ -30,12 +28,7 @@ export function TodayCard(): ReactNode {
     );
   }
   return (
-    <GradientCard
-      className={mergeClasses(
-        'flex-row flex-wrap justify-between gap-1 px-4 py-3',
-        isNarrow && 'px-3',
-      )}
-    >
+    <GradientCard className="flex-row flex-wrap justify-between gap-1 px-4 py-3">
       <LabeledValue label={t('wallet.available')} color="on-primary">
         <Amount kwd={wallet.data.available_kwd} variant={variant} color="on-primary" />
       </LabeledValue>
