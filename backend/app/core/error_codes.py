@@ -63,6 +63,7 @@ class FieldErrorCode(StrEnum):
     UNREADABLE_IMAGE = auto()
     TOO_MANY_PIXELS = auto()
     TOO_MANY_ROWS = auto()
+    TOO_MANY_CELLS = auto()
     UNREADABLE_SPREADSHEET = auto()
     MISSING_COLUMNS = auto()
     DUPLICATE_COLUMN = auto()

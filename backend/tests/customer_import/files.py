@@ -8,7 +8,7 @@ import pytest
 from openpyxl import Workbook
 
 from app.core.errors import InvalidFieldsError
-from app.services.customer_import.file_parser import parse_customer_file
+from app.services.customer_import.file_parser import parse_customer_batches, read_table_in_worker
 
 HEADER = ["Name", "Phone", "Area", "Block", "Street"]
 ROW = ["نورة", "55550142", "السالمية", "10", "5"]
@@ -62,18 +62,33 @@ def replace_sheet_xml(content, old, new):
     return buffer.getvalue()
 
 
-def parse_customers(content):
-    customer_file = parse_customer_file(content)
-    assert customer_file.rejected_rows == []
-    customers = customer_file.customers_by_phone.values()
+def build_xlsx_with_shared_string(name, row_count):
+    """Store `name` once, as Excel does. openpyxl writes each cell's text inline."""
+    content = build_xlsx(HEADER, *[[0, *ROW[1:]]] * row_count)
+    buffer = io.BytesIO(replace_sheet_xml(content, b't="n"', b't="s"'))
+    with ZipFile(buffer, "a") as archive:
+        archive.writestr("xl/sharedStrings.xml", f"<sst><si><t>{name}</t></si></sst>")
+    return buffer.getvalue()
+
+
+async def parse_batches(content):
+    table = await read_table_in_worker(content)
+    return [batch async for batch in parse_customer_batches(table)]
+
+
+async def parse_customers(content):
+    batches = await parse_batches(content)
+    assert [row for batch in batches for row in batch.rejected_rows] == []
+    customers = [customer for batch in batches for customer in batch.customers]
     return [customer.model_dump(exclude_none=True) for customer in customers]
 
 
-def parse_rejections(content):
-    return {row.row_number: row.fields for row in parse_customer_file(content).rejected_rows}
+async def parse_rejections(content):
+    batches = await parse_batches(content)
+    return {row.row_number: row.fields for batch in batches for row in batch.rejected_rows}
 
 
-def get_refusal_code(content):
+async def get_refusal_code(content):
     with pytest.raises(InvalidFieldsError) as raised:
-        parse_customer_file(content)
+        await read_table_in_worker(content)
     return raised.value.fields["file"]

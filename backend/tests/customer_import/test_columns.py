@@ -1,6 +1,6 @@
 import pytest
 
-from app.services.customer_import.file_parser import parse_customer_file
+from app.services.customer_import.table import read_customer_table
 from tests.customer_import.files import (
     CUSTOMER,
     HEADER,
@@ -25,42 +25,45 @@ ARABIC_HEADER = ["الاسم", "الهاتف", "المنطقة", "القطعة",
         ["Customer", "WhatsApp", "City", "Blk", "St"],
     ],
 )
-def test_header_spellings_are_recognized(header):
-    assert parse_customers(build_csv(header, ROW)) == [CUSTOMER]
+async def test_header_spellings_are_recognized(header):
+    assert await parse_customers(build_csv(header, ROW)) == [CUSTOMER]
 
 
-def test_columns_are_read_in_any_order():
-    assert parse_customers(build_csv(HEADER[::-1], ROW[::-1])) == [CUSTOMER]
+async def test_columns_are_read_in_any_order():
+    assert await parse_customers(build_csv(HEADER[::-1], ROW[::-1])) == [CUSTOMER]
 
 
 @pytest.mark.parametrize("first_header", ["First name", "Name"])
-def test_last_name_is_appended(first_header):
+async def test_last_name_is_appended(first_header):
     content = build_csv([first_header, "Last name", *HEADER[1:]], ["نورة", "العلي", *ROW[1:]])
 
-    assert parse_customers(content) == [CUSTOMER | {"name": "نورة العلي"}]
+    assert await parse_customers(content) == [CUSTOMER | {"name": "نورة العلي"}]
 
 
-def test_full_name_takes_precedence_over_its_parts():
+async def test_full_name_takes_precedence_over_its_parts():
     content = build_single_row_csv(FirstName="Noura", LastName="Al-Ali")
 
-    assert parse_customers(content) == [CUSTOMER]
+    assert await parse_customers(content) == [CUSTOMER]
 
 
 @pytest.mark.parametrize("header", ["Email", "Phone 2", "Customer number", "City"])
 def test_unused_column_is_reported(header):
     content = build_csv([header, *HEADER], ["x", *ROW])
 
-    assert parse_customer_file(content).ignored_columns == [header]
+    assert read_customer_table(content).layout.ignored_headers == [header]
 
 
-def test_two_columns_for_one_field_refuse_the_file():
-    assert get_refusal_code(build_single_row_csv(Mobile="66551111")) == "duplicate_column"
+async def test_two_columns_for_one_field_refuse_the_file():
+    assert await get_refusal_code(build_single_row_csv(Mobile="66551111")) == "duplicate_column"
 
 
 @pytest.mark.parametrize("rows", [[], [ROW], [HEADER[1:], ROW[1:]], [HEADER[:-1], ROW[:-1]]])
-def test_missing_required_column_refuses_the_file(rows):
-    assert get_refusal_code(build_csv(*rows)) == "missing_columns"
+async def test_missing_required_column_refuses_the_file(rows):
+    assert await get_refusal_code(build_csv(*rows)) == "missing_columns"
 
 
-def test_headers_saved_as_question_marks_refuse_the_file():
-    assert get_refusal_code(build_csv(ARABIC_HEADER, ROW, encoding="windows-1252")) == "arabic_lost"
+async def test_headers_saved_as_question_marks_refuse_the_file():
+    assert (
+        await get_refusal_code(build_csv(ARABIC_HEADER, ROW, encoding="windows-1252"))
+        == "arabic_lost"
+    )

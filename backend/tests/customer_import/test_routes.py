@@ -67,6 +67,25 @@ async def test_second_import_of_several_batches_adds_nothing(owner_client):
     assert (result["new_count"], result["existing_count"]) == (0, 1001)
 
 
+async def test_duplicate_phone_in_a_later_batch_is_rejected(owner_client):
+    rows = [["Dana", 55550000 + index, "Salwa", 4, 2] for index in range(1000)]
+
+    result = await import_file(owner_client, build_csv(HEADER, *rows, ROW))
+
+    assert result["rejected_rows"] == [
+        {"row_number": 1002, "name": "نورة", "fields": {"phone": "duplicate_phone"}}
+    ]
+
+
+async def test_file_that_is_malformed_after_the_first_batch_saves_nothing(owner_client):
+    rows = [["Dana", 55550000 + index, "Salwa", 4, 2] for index in range(1001)]
+
+    response = await post_file(owner_client, IMPORT_PATH, build_csv(HEADER, *rows) + b'"Fahad')
+
+    assert response.json()["fields"] == {"file": "unreadable_spreadsheet"}
+    assert await list_field(owner_client, "/customers", "name") == []
+
+
 async def test_simultaneous_imports_save_each_customer_once(owner_client):
     results = await asyncio.gather(*(import_file(owner_client, TWO_CUSTOMERS) for _ in range(3)))
 

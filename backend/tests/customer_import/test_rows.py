@@ -29,24 +29,24 @@ def build_address_csv(address):
         '="55550142"',
     ],
 )
-def test_phone_formats_are_normalized(phone):
-    assert parse_customers(build_single_row_csv(Phone=phone)) == [CUSTOMER]
+async def test_phone_formats_are_normalized(phone):
+    assert await parse_customers(build_single_row_csv(Phone=phone)) == [CUSTOMER]
 
 
 @pytest.mark.parametrize("marker", ["-", "N/A", "NULL", "لا يوجد"])
-def test_null_marker_is_an_empty_cell(marker):
-    assert parse_customers(build_single_row_csv(Floor=marker)) == [CUSTOMER]
+async def test_null_marker_is_an_empty_cell(marker):
+    assert await parse_customers(build_single_row_csv(Floor=marker)) == [CUSTOMER]
 
 
-def test_coordinates_accept_a_decimal_comma():
+async def test_coordinates_accept_a_decimal_comma():
     content = build_single_row_csv(Latitude="29,33", Longitude="48.07")
 
-    assert parse_customers(content) == [CUSTOMER | {"lat": 29.33, "lng": 48.07}]
+    assert await parse_customers(content) == [CUSTOMER | {"lat": 29.33, "lng": 48.07}]
 
 
 @pytest.mark.parametrize("notes", ["Which gate???", "أي باب ???"])
-def test_question_marks_as_punctuation_are_kept(notes):
-    assert parse_customers(build_single_row_csv(Notes=notes)) == [CUSTOMER | {"notes": notes}]
+async def test_question_marks_as_punctuation_are_kept(notes):
+    assert await parse_customers(build_single_row_csv(Notes=notes)) == [CUSTOMER | {"notes": notes}]
 
 
 @pytest.mark.parametrize(
@@ -65,38 +65,40 @@ def test_question_marks_as_punctuation_are_kept(notes):
         ({"Area": "Atlantis", "Street": " "}, {"area": "unknown_area", "street": "required"}),
     ],
 )
-def test_invalid_cell_rejects_the_row_with_its_cause(cells, expected_fields):
-    assert parse_rejections(build_single_row_csv(**cells)) == {2: expected_fields}
+async def test_invalid_cell_rejects_the_row_with_its_cause(cells, expected_fields):
+    assert await parse_rejections(build_single_row_csv(**cells)) == {2: expected_fields}
 
 
-def test_identical_repeated_row_is_read_once():
-    assert parse_customers(build_csv(HEADER, ROW, ROW)) == [CUSTOMER]
+async def test_identical_repeated_row_is_read_once():
+    assert await parse_customers(build_csv(HEADER, ROW, ROW)) == [CUSTOMER]
 
 
-def test_repeated_phone_with_other_details_is_rejected():
+async def test_repeated_phone_with_other_details_is_rejected():
     content = build_csv(HEADER, ROW, ["Fahad", "+965 5555 0142", "Salwa", "4", "2"])
 
-    assert parse_rejections(content) == {3: {"phone": "duplicate_phone"}}
+    assert await parse_rejections(content) == {3: {"phone": "duplicate_phone"}}
 
 
 @pytest.mark.parametrize(
     "address", ["السالمية ق١٠ ش٥ م١٢", "Salmiya, Block 10, Street 5, House 12"]
 )
-def test_free_text_address_is_split_into_fields(address):
-    assert parse_customers(build_address_csv(address)) == [CUSTOMER | {"building": "12"}]
+async def test_free_text_address_is_split_into_fields(address):
+    assert await parse_customers(build_address_csv(address)) == [CUSTOMER | {"building": "12"}]
 
 
-def test_incomplete_address_reports_the_missing_field():
-    assert parse_rejections(build_address_csv("Salmiya, Street 5")) == {2: {"block": "required"}}
+async def test_incomplete_address_reports_the_missing_field():
+    assert await parse_rejections(build_address_csv("Salmiya, Street 5")) == {
+        2: {"block": "required"}
+    }
 
 
-def test_field_column_takes_precedence_over_the_address():
+async def test_field_column_takes_precedence_over_the_address():
     content = build_single_row_csv(Address="Block 3, House 12")
 
-    assert parse_customers(content) == [CUSTOMER | {"building": "12"}]
+    assert await parse_customers(content) == [CUSTOMER | {"building": "12"}]
 
 
-def test_second_phone_in_the_address_is_appended_to_notes():
+async def test_second_phone_in_the_address_is_appended_to_notes():
     content = build_single_row_csv(Address="Block 10, 66551111", Notes="Ring twice")
 
-    assert parse_customers(content) == [CUSTOMER | {"notes": "Ring twice\n66551111"}]
+    assert await parse_customers(content) == [CUSTOMER | {"notes": "Ring twice\n66551111"}]

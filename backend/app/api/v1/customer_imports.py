@@ -3,7 +3,7 @@ from fastapi import APIRouter, UploadFile
 from app.api.dependencies import Context, DetachedOwnerCaller
 from app.api.uploads import read_upload
 from app.schemas.customer_imports import CustomerImportResult
-from app.services.customer_import import import_customer_file, preview_customer_file
+from app.services.customer_import.importer import import_customer_file, preview_customer_file
 
 router = APIRouter(prefix="/customers/import")
 

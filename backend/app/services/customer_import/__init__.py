@@ -1,5 +1,4 @@
-"""Import of customers from a CSV or XLSX file. See docs/import-export.md."""
+"""Import of customers from a CSV or XLSX file. See docs/import-export.md.
 
-from app.services.customer_import.importer import import_customer_file, preview_customer_file
-
-__all__ = ["import_customer_file", "preview_customer_file"]
+Nothing is re-exported, so that a worker process imports the parsers without the database layer.
+"""

@@ -1,6 +1,7 @@
-"""Converts one data row to a customer, or to the causes of its rejection."""
+"""Converts each data row to a customer, or to the causes of its rejection."""
 
 from collections.abc import Mapping
+from dataclasses import dataclass
 
 from pydantic import ValidationError
 
@@ -18,7 +19,17 @@ MAX_ADDRESS_LENGTH = 1000
 MAX_REPORTED_NAME_LENGTH = 100
 
 
-def parse_customer_row(table: CustomerTable, row: SheetRow) -> CustomerInput | RejectedRow:
+@dataclass(frozen=True)
+class CustomerRow:
+    number: int
+    customer: CustomerInput
+
+
+def parse_customer_rows(table: CustomerTable) -> list[CustomerRow | RejectedRow]:
+    return [parse_customer_row(table, row) for row in table.rows]
+
+
+def parse_customer_row(table: CustomerTable, row: SheetRow) -> CustomerRow | RejectedRow:
     if table.is_misaligned(row):
         return build_rejection(table, row, {"row": FieldErrorCode.MISALIGNED_ROW})
     values = read_row_values(table, row)
@@ -33,7 +44,9 @@ def parse_customer_row(table: CustomerTable, row: SheetRow) -> CustomerInput | R
     except ValidationError as error:
         validation_codes = convert_validation_errors(error.errors()).fields
         return build_rejection(table, row, validation_codes | cell_codes)
-    return build_rejection(table, row, cell_codes) if cell_codes else customer
+    if cell_codes:
+        return build_rejection(table, row, cell_codes)
+    return CustomerRow(row.number, customer)
 
 
 def build_rejection(

@@ -1,9 +1,9 @@
 """Locates the customer table in an uploaded file: its sheet, header row and data rows."""
 
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass
-from functools import cached_property
+from dataclasses import dataclass, replace
 from itertools import islice
+from typing import Self
 
 from app.core.error_codes import FieldErrorCode
 from app.core.errors import InvalidFieldsError
@@ -19,17 +19,21 @@ from app.services.customer_import.sheets import (
 )
 from app.services.customer_import.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
 
+# Many cells of a workbook can refer to one long string, so its size does not bound its text.
+MAX_CHARACTER_COUNT = 60_000_000
+
 
 @dataclass(frozen=True)
 class CustomerTable:
     header: SheetRow
     layout: ColumnLayout
     rows: list[SheetRow]
+    # Exceeds the header's cell count when every data row ends with a separator.
+    column_count: int
 
-    @cached_property
-    def column_count(self) -> int:
-        """Exceeds the header's cell count when every data row ends with a separator."""
-        return max(len(self.header.cells), min(len(row.cells) for row in self.rows))
+    def split_rows(self, row_count: int) -> Iterator[Self]:
+        for start in range(0, len(self.rows), row_count):
+            yield replace(self, rows=self.rows[start : start + row_count])
 
     def is_misaligned(self, row: SheetRow) -> bool:
         """Detect extra cells: an unquoted separator shifts later values into the wrong columns."""
@@ -43,7 +47,7 @@ def read_customer_table(content: bytes) -> CustomerTable:
     for rows in read_sheets(content):
         for row in islice(rows, HEADER_SEARCH_ROW_COUNT):
             if layout := find_column_layout(row.cells):
-                return CustomerTable(row, layout, read_data_rows(rows, header=row))
+                return build_table(row, layout, read_data_rows(rows))
             searched_rows.append(row)
     raise build_missing_header_error(searched_rows)
 
@@ -54,14 +58,26 @@ def read_sheets(content: bytes) -> Iterable[Iterator[SheetRow]]:
     return [read_csv_rows(content)]
 
 
-def read_data_rows(rows: Iterator[SheetRow], header: SheetRow) -> list[SheetRow]:
+def read_data_rows(rows: Iterator[SheetRow]) -> list[SheetRow]:
     data_rows = list(islice(rows, MAX_DATA_ROW_COUNT + 1))
     if len(data_rows) > MAX_DATA_ROW_COUNT:
         raise build_file_error(
             FieldErrorCode.TOO_MANY_ROWS, f"expected at most {MAX_DATA_ROW_COUNT} data rows"
         )
+    character_count = sum(len(cell) for row in data_rows for cell in row.cells)
+    if character_count > MAX_CHARACTER_COUNT:
+        raise build_file_error(
+            FieldErrorCode.TOO_MANY_CELLS,
+            f"character_count={character_count} exceeds {MAX_CHARACTER_COUNT}",
+        )
+    return data_rows
+
+
+def build_table(header: SheetRow, layout: ColumnLayout, rows: list[SheetRow]) -> CustomerTable:
     # Concatenated lists repeat the header.
-    return [row for row in data_rows if row.cells != header.cells]
+    data_rows = [row for row in rows if row.cells != header.cells]
+    min_cell_count = min((len(row.cells) for row in data_rows), default=0)
+    return CustomerTable(header, layout, data_rows, max(len(header.cells), min_cell_count))
 
 
 def build_missing_header_error(searched_rows: Iterable[SheetRow]) -> InvalidFieldsError:

@@ -1,93 +1,109 @@
-"""Reads the cell values of an XLSX workbook as text."""
+"""Reads the cell values of an XLSX workbook as text.
+
+Calamine allocates every cell between a sheet's first and last value, so a file of a few kilobytes
+can need gigabytes. Call this module only in a worker process, which has a memory limit.
+"""
 
 import io
-import zlib
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from xml.etree.ElementTree import ParseError
+from datetime import date
 from zipfile import BadZipFile, ZipFile
 
-from openpyxl import load_workbook
+from python_calamine import (
+    CalamineError,
+    CalamineSheet,
+    CalamineWorkbook,
+    CellError,
+    SheetTypeEnum,
+    SheetVisibleEnum,
+)
 
 from app.core.error_codes import FieldErrorCode
-from app.services.customer_import.sheets import (
-    MAX_COLUMN_COUNT,
-    MAX_DATA_ROW_COUNT,
-    SheetRow,
-    build_file_error,
-)
+from app.services.customer_import.sheets import MAX_COLUMN_COUNT, SheetRow, build_file_error
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Enough for MAX_DATA_ROW_COUNT rows of about 20 filled columns.
 MAX_UNCOMPRESSED_BYTE_COUNT = 60_000_000
-MAX_EXCEL_ROW_NUMBER = 1_048_576
-# openpyxl has no error type for a corrupt workbook; the errors of its parsers propagate.
+MAX_CELL_COUNT = 20_000_000
+MAX_SHEET_COUNT = 20
 CORRUPT_WORKBOOK_ERRORS = (
     BadZipFile,
-    EOFError,
-    LookupError,
-    OSError,
-    ParseError,
-    RuntimeError,
-    TypeError,
+    CalamineError,
+    NotImplementedError,
+    OverflowError,
     ValueError,
-    zlib.error,
 )
 
 
-def read_xlsx_sheets(content: bytes) -> Iterator[Iterator[SheetRow]]:
-    """Yield the rows of each visible sheet. A formula is read as its saved result."""
+def read_xlsx_sheets(content: bytes) -> list[Iterator[SheetRow]]:
+    """Return the rows of each visible sheet. A formula is read as its saved result."""
     with convert_workbook_errors():
         check_workbook_size(content)
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-    for sheet in workbook.worksheets:
-        if sheet.sheet_state == "visible":
-            # Explicit bounds replace the declared dimensions, which some exporters write wrongly.
-            value_rows = sheet.iter_rows(
-                max_row=MAX_EXCEL_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
-            )
-            yield convert_value_rows(value_rows)
+        workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
+    sheet_names = [
+        sheet.name
+        for sheet in workbook.sheets_metadata
+        if sheet.visible == SheetVisibleEnum.Visible and sheet.typ == SheetTypeEnum.WorkSheet
+    ]
+    return [read_sheet_rows(workbook, name) for name in sheet_names[:MAX_SHEET_COUNT]]
 
 
 def check_workbook_size(content: bytes) -> None:
-    """Refuse an oversized workbook without parsing its XML, which takes seconds."""
     with ZipFile(io.BytesIO(content)) as archive:
         byte_count = sum(entry.file_size for entry in archive.infolist())
-        if byte_count > MAX_UNCOMPRESSED_BYTE_COUNT:
-            raise build_file_error(
-                FieldErrorCode.TOO_MANY_ROWS,
-                f"uncompressed byte_count={byte_count} exceeds {MAX_UNCOMPRESSED_BYTE_COUNT}",
-            )
-        row_count = max(count_filled_rows(archive.read(entry)) for entry in archive.infolist())
-    if row_count > MAX_DATA_ROW_COUNT + 1:
+    if byte_count > MAX_UNCOMPRESSED_BYTE_COUNT:
         raise build_file_error(
             FieldErrorCode.TOO_MANY_ROWS,
-            f"row_count={row_count} exceeds a header and {MAX_DATA_ROW_COUNT} rows",
+            f"uncompressed byte_count={byte_count} exceeds {MAX_UNCOMPRESSED_BYTE_COUNT}",
         )
 
 
-def count_filled_rows(sheet_xml: bytes) -> int:
-    """Count the rows that have a value (<v>) or an inline string (<is>), not only formatting."""
-    return sum(b"</v>" in row or b"</is>" in row for row in sheet_xml.split(b"</row>"))
-
-
-def convert_value_rows(value_rows: Iterable[Sequence[object]]) -> Iterator[SheetRow]:
+def read_sheet_rows(workbook: CalamineWorkbook, sheet_name: str) -> Iterator[SheetRow]:
     with convert_workbook_errors():
+        sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
+        check_sheet_size(sheet)
+        value_rows: Iterator[Sequence[object]] = sheet.iter_rows(preserve_errors=True)
         for number, values in enumerate(value_rows, start=1):
-            if not any(values):
-                continue
-            cells = ["" if value is None else str(value) for value in values]
-            if "".join(cells).strip():
+            cells = [format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+            if any(map(str.strip, cells)):
                 yield SheetRow(number, cells)
+
+
+def check_sheet_size(sheet: CalamineSheet) -> None:
+    cell_count = sheet.height * sheet.width
+    if cell_count > MAX_CELL_COUNT:
+        raise build_file_error(
+            FieldErrorCode.TOO_MANY_CELLS, f"cell_count={cell_count} exceeds {MAX_CELL_COUNT}"
+        )
+
+
+def format_cell(value: object) -> str:
+    match value:
+        case float() if value.is_integer():
+            return str(int(value))
+        case date():
+            return f"{value:%Y-%m-%d %H:%M:%S}"
+        case CellError():
+            return value.value
+        case _:
+            return str(value)
 
 
 @contextmanager
 def convert_workbook_errors() -> Iterator[None]:
     try:
         yield
-    except CORRUPT_WORKBOOK_ERRORS as error:
-        raise build_file_error(
-            FieldErrorCode.UNREADABLE_SPREADSHEET, f"invalid XLSX workbook ({type(error).__name__})"
-        ) from error
+    except BaseException as error:
+        if code := find_error_code(error):
+            raise build_file_error(code, f"invalid workbook ({type(error).__name__})") from error
+        raise
+
+
+def find_error_code(error: BaseException) -> FieldErrorCode | None:
+    # Calamine has no importable type for its own, higher cell limit, or for a Rust panic.
+    if isinstance(error, CalamineError) and str(error).startswith("Cell limit exceeded"):
+        return FieldErrorCode.TOO_MANY_CELLS
+    if isinstance(error, CORRUPT_WORKBOOK_ERRORS) or type(error).__name__ == "PanicException":
+        return FieldErrorCode.UNREADABLE_SPREADSHEET
+    return None

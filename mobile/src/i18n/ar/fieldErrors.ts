@@ -28,6 +28,7 @@ export const fieldErrors = {
   unreadable_image: 'استخدم صورة بصيغة JPEG أو PNG أو WebP',
   too_many_pixels: 'دقة الصورة أكبر من 50 ميغابكسل',
   too_many_rows: 'في الملف أكثر من 50,000 صف. قسّمه إلى ملفات أصغر',
+  too_many_cells: 'في الملف خلايا كثيرة جداً. انسخ أعمدة العملاء فقط إلى ملف جديد',
   unreadable_spreadsheet: 'تعذّرت قراءة الملف. احفظه بصيغة XLSX أو CSV',
   missing_columns: 'يحتاج الملف صف عناوين فيه الاسم والهاتف والعنوان',
   duplicate_column: 'عمودان يحملان المعنى نفسه. أبقِ واحداً منهما',

@@ -28,6 +28,7 @@ export const fieldErrors = {
   unreadable_image: 'Use a JPEG, PNG or WebP photo',
   too_many_pixels: 'This photo is larger than 50 megapixels',
   too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files',
+  too_many_cells: 'This file has too many cells. Copy only the customer columns to a new file',
   unreadable_spreadsheet: 'We can’t read this file. Save it as XLSX or CSV',
   missing_columns: 'The file needs a header row with name, phone and address columns',
   duplicate_column: 'Two columns have the same meaning. Keep one of them',
