@@ -124,7 +124,7 @@ async def test_months_end_in_kuwait_time(owner_client, clock, path, month, expec
 async def test_rows_with_equal_times_appear_once_across_batches(
     owner_client, monkeypatch, path, expected_numbers
 ):
-    monkeypatch.setattr("app.repositories.reports.EXPORT_BATCH_SIZE", 2)
+    monkeypatch.setattr("app.repositories.exports.EXPORT_BATCH_SIZE", 2)
     for _ in range(3):
         await create_order(owner_client)
 

@@ -5,11 +5,11 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, column, table, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.enums import TransactionState, TransactionType
 from app.database.table_base import BusinessForeignKey, RandomPrimaryKey, TableBase
-from app.models.orders import Order, create_order_foreign_key
+from app.models.orders import create_order_foreign_key
 
 # A view, created by a migration: the balance and the held amount, summed from the rows below.
 WALLET_VIEW = table("wallet", column("business_id"), column("balance_kwd"), column("held_kwd"))
@@ -41,5 +41,3 @@ class WalletTransaction(TableBase):
     payment_ref: Mapped[str | None] = mapped_column(unique=True)
     idempotency_key: Mapped[str | None]
     at: Mapped[datetime]
-
-    order: Mapped[Order | None] = relationship(lazy="raise")

@@ -2,10 +2,7 @@
 
 import asyncio
 import codecs
-import csv
-import io
-import re
-from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -14,7 +11,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.clock import KUWAIT_TIME_ZONE, TimeRange
+from app.core.clock import TimeRange
+from app.core.csv_encoding import CellValue, Label, encode_rows
 from app.core.enums import (
     Language,
     OrderStatus,
@@ -24,26 +22,16 @@ from app.core.enums import (
     Vehicle,
 )
 from app.core.kuwait_areas import AREAS_BY_ID
-from app.core.money import format_kwd
 from app.core.phone_numbers import COUNTRY_CODE
-from app.models.orders import Order
-from app.models.wallet import WalletTransaction
-from app.repositories.reports import read_order_batch, read_transaction_batch
+from app.repositories.exports import (
+    ExportedOrder,
+    ExportedTransaction,
+    read_order_batch,
+    read_transaction_batch,
+)
 from app.services.context import ServerContext
 
-# Where the regional list separator is a semicolon, Excel also starts a cell after each one.
-FORMULA_START = re.compile(r'(^|;)(?=[ "]*[=+\-@＝＋－＠])')
-
-RecordT = TypeVar("RecordT", bound=Order | WalletTransaction)
-
-
-@dataclass(frozen=True)
-class Label:
-    en: str
-    ar: str
-
-
-CellValue = Label | str | int | Decimal | datetime | None
+RecordT = TypeVar("RecordT", bound=ExportedOrder | ExportedTransaction)
 
 
 @dataclass(frozen=True)
@@ -88,26 +76,26 @@ TRANSACTION_STATE_LABELS = {
 }
 
 
-def get_area_label(order: Order) -> Label:
+def get_area_label(order: ExportedOrder) -> Label:
     area = AREAS_BY_ID[order.area]
     return Label(area.name_en, area.name_ar)
 
 
-def get_delivery_time(order: Order) -> datetime | None:
+def get_delivery_time(order: ExportedOrder) -> datetime | None:
     return order.status_changed_at if order.status is OrderStatus.DELIVERED else None
 
 
-def format_customer_phone(order: Order) -> str:
+def format_customer_phone(order: ExportedOrder) -> str:
     """Return "5555 0142". Excel reads +96555550142 as a number and shows 9.66E+10."""
     national_number = order.customer_phone.removeprefix(COUNTRY_CODE)
     return f"{national_number[:4]} {national_number[4:]}"
 
 
-def get_balance_change(transaction: WalletTransaction) -> Decimal | None:
+def get_balance_change(transaction: ExportedTransaction) -> Decimal | None:
     return transaction.amount_kwd if transaction.state is TransactionState.DONE else None
 
 
-ORDER_EXPORT = CsvExport[Order](
+ORDER_EXPORT = CsvExport[ExportedOrder](
     name="orders",
     read_batch=read_order_batch,
     columns={
@@ -116,7 +104,7 @@ ORDER_EXPORT = CsvExport[Order](
         Label("Created at", "وقت الإنشاء"): lambda order: order.created_at,
         Label("Status", "الحالة"): lambda order: ORDER_STATUS_LABELS[order.status],
         Label("Delivered at", "وقت التوصيل"): get_delivery_time,
-        Label("Pickup location", "موقع الاستلام"): lambda order: str(order.pickup["label"]),
+        Label("Pickup location", "موقع الاستلام"): lambda order: order.pickup_label,
         Label("Customer name", "اسم العميل"): lambda order: order.customer_name,
         Label("Phone", "الهاتف"): format_customer_phone,
         Label("Area", "المنطقة"): get_area_label,
@@ -135,14 +123,14 @@ ORDER_EXPORT = CsvExport[Order](
         Label("Delivery fee (KWD)", "رسوم التوصيل (د.ك)"): lambda order: order.fee_kwd,
     },
 )
-STATEMENT_EXPORT = CsvExport[WalletTransaction](
+STATEMENT_EXPORT = CsvExport[ExportedTransaction](
     name="statement",
     read_batch=read_transaction_batch,
     columns={
         Label("Time", "الوقت"): lambda row: row.at,
         Label("Type", "النوع"): lambda row: TRANSACTION_TYPE_LABELS[row.type],
         Label("Status", "الحالة"): lambda row: TRANSACTION_STATE_LABELS[row.state],
-        Label("Order number", "رقم الطلب"): lambda row: row.order.number if row.order else None,
+        Label("Order number", "رقم الطلب"): lambda row: row.order_number,
         Label("Payment reference", "مرجع الدفع"): lambda row: row.payment_ref,
         Label("Amount (KWD)", "المبلغ (د.ك)"): lambda row: row.amount_kwd,
         Label("Balance change (KWD)", "التغيّر في الرصيد (د.ك)"): get_balance_change,
@@ -177,30 +165,3 @@ async def stream_csv(
         )
         yield encode_rows(rows, language)
         last_record = records[-1]
-
-
-def encode_rows(rows: Iterable[Iterable[CellValue]], language: Language) -> bytes:
-    buffer = io.StringIO()
-    csv.writer(buffer).writerows([format_cell(value, language) for value in row] for row in rows)
-    return buffer.getvalue().encode()
-
-
-def format_cell(value: CellValue, language: Language) -> str:
-    match value:
-        case None:
-            return ""
-        case str():
-            return escape_formulas(value)
-        case Label():
-            return value.ar if language is Language.AR else value.en
-        case Decimal():
-            return format_kwd(value)
-        case datetime():
-            return f"{value.astimezone(KUWAIT_TIME_ZONE):%Y-%m-%d %H:%M}"
-        case int():
-            return str(value)
-
-
-def escape_formulas(text: str) -> str:
-    """Put `text` on one line, with an apostrophe wherever a spreadsheet would start a formula."""
-    return FORMULA_START.sub(r"\1'", " ".join(text.split()))
