@@ -1,11 +1,13 @@
 from decimal import Decimal
 
 import pytest
+from structlog.testing import capture_logs
 
 from app.core.errors import RecordNotFoundError
 from app.repositories import personal_data
 from app.services.top_ups import credit_bank_transfer
 from app.workers.erase_closed_businesses import erase_closed_businesses
+from dev.fake_gateway import DECLINING_CARD, SUCCEEDING_CARD
 from tests.helpers import (
     PASSWORD,
     advance_order,
@@ -93,6 +95,19 @@ async def test_closed_business_refuses_writes(context, owner_client, business_id
     with pytest.raises(RecordNotFoundError, match="is closed"):
         async with context.session_factory.begin() as session:
             await credit_bank_transfer(session, business_id, Decimal(5), "TR-1", context.clock())
+
+
+async def test_payment_after_deletion_is_logged_for_a_refund(new_owner_client, gateway):
+    top_up = await post_json(new_owner_client, "/wallet/top-ups", {"amount_kwd": "5"})
+    await gateway.charge_card(top_up["id"], DECLINING_CARD)
+    await delete_account(new_owner_client)
+
+    with capture_logs() as entries:
+        await gateway.charge_card(top_up["id"], SUCCEEDING_CARD)
+
+    assert [entry for entry in entries if entry["log_level"] == "error"] == [
+        {"event": "closed_business_paid", "log_level": "error", "top_up_id": top_up["id"]}
+    ]
 
 
 async def test_staff_deletion_keeps_their_orders_without_their_name(owner_client, staff_client):

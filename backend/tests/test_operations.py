@@ -5,6 +5,7 @@ import subprocess
 import sys
 from dataclasses import replace
 
+import httpx
 from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
@@ -67,6 +68,18 @@ async def test_request_log_has_the_request_id_and_no_search_term(owner_client):
         response.headers["X-Request-Id"],
     )
     assert "Noura" not in str(entry)
+
+
+async def test_unexpected_error_is_a_500_with_the_logged_request_id(api, context, settings):
+    api.state.context = None
+    transport = httpx.ASGITransport(api, raise_app_exceptions=False)
+    client = httpx.AsyncClient(transport=transport, base_url=settings.public_base_url)
+
+    with capture_logs([merge_contextvars]) as entries:
+        response = await client.get("/health")
+
+    assert get_error(response) == (500, "internal_error")
+    assert response.headers["X-Request-Id"] == entries[0]["request_id"]
 
 
 def test_logged_exception_is_json_without_its_message():
