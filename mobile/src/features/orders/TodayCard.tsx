@@ -7,17 +7,28 @@ import { LabeledValue } from '@/components/LabeledValue';
 import { Skeleton, SkeletonBar } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useWallet } from '@/features/wallet/walletQueries';
+import { formatKwd } from '@/utils/money';
 import { useDailySummary } from './orderQueries';
 
-// The width, in points at the default font scale, that three large figures need.
-const MIN_LARGE_FIGURE_WIDTH = 360;
+// Below this width, in points at the default font scale, the currency would force a second row.
+const MIN_WIDTH_WITH_CURRENCY = 375;
+
+function TodayAmount({ kwd }: { kwd: string }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_WIDTH_WITH_CURRENCY) {
+    return <Amount kwd={kwd} variant="heading" color="on-primary" />;
+  }
+  return (
+    <Text variant="heading" color="on-primary">
+      {formatKwd(kwd)}
+    </Text>
+  );
+}
 
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const summary = useDailySummary();
   const wallet = useWallet();
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < MIN_LARGE_FIGURE_WIDTH ? 'label' : 'heading';
 
   if (!summary.data || !wallet.data) {
     if (summary.isError || wallet.isError) return null;
@@ -30,15 +41,15 @@ export function TodayCard(): ReactNode {
   return (
     <GradientCard className="flex-row flex-wrap justify-between gap-1 px-4 py-3">
       <LabeledValue label={t('wallet.available')} color="on-primary">
-        <Amount kwd={wallet.data.available_kwd} variant={variant} color="on-primary" />
+        <TodayAmount kwd={wallet.data.available_kwd} />
       </LabeledValue>
       <LabeledValue label={t('orders.deliveredToday')} color="on-primary">
-        <Text variant={variant} color="on-primary">
+        <Text variant="heading" color="on-primary">
           {summary.data.delivered_today_count}
         </Text>
       </LabeledValue>
       <LabeledValue label={t('orders.cashToday')} color="on-primary">
-        <Amount kwd={summary.data.cash_today_kwd} variant={variant} color="on-primary" />
+        <TodayAmount kwd={summary.data.cash_today_kwd} />
       </LabeledValue>
     </GradientCard>
   );
