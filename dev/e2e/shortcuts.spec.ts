@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
-import { CHAT_MESSAGE, CUSTOMER_FILE } from './support/sampleInputs';
+import { CHAT_MESSAGE, CUSTOMER_FILE, FILE_WITHOUT_PHONES } from './support/sampleInputs';
 
 test.describe('a pasted message', () => {
   test.beforeEach(async ({ api, app }) => {
@@ -69,18 +69,39 @@ test('the shared tracking page updates by itself', async ({
   await expect(trackingPage.getByRole('heading')).toHaveText('Your order is on its way');
 });
 
-test('an import previews its bad rows and adds the good ones', async ({ api, app }) => {
-  await api.createBusiness();
-  await app.signIn(api.email);
-  await app.tapTab('Customers');
-  await app.tapButton('Import');
+test.describe('an import', () => {
+  test.beforeEach(async ({ api, app }) => {
+    await api.createBusiness();
+    await app.signIn(api.email);
+    await app.tapTab('Customers');
+    await app.tapButton('Import');
+  });
 
-  await app.chooseFile('Choose a file', CUSTOMER_FILE);
-  await expect(app.getText('Row 4 · Fahad Salem')).toBeVisible();
-  await expect(app.getText('Phone: Enter 8 digits starting with 5, 6 or 9')).toBeVisible();
-  await app.tapButton('Import 2 customers');
+  test('previews its bad rows and adds the good ones', async ({ app }) => {
+    await app.chooseFile('Choose a file', CUSTOMER_FILE);
+    await expect(app.getText('Row 4 · Fahad Salem')).toBeVisible();
+    await expect(app.getText('Phone: Enter 8 digits starting with 5, 6 or 9')).toBeVisible();
+    await app.tapButton('Import 2 customers');
 
-  await expect(app.getButton(/حصة العجمي 5555\s0155 · Qurain/)).toBeVisible();
+    await expect(app.getButton(/حصة العجمي 5555\s0155 · Qurain/)).toBeVisible();
+  });
+
+  test('replaces the preview with the cause when the next file is refused', async ({ app }) => {
+    await app.chooseFile('Choose a file', CUSTOMER_FILE);
+
+    await app.chooseFile('Choose another file', FILE_WITHOUT_PHONES);
+
+    await expect(app.getByRole('alert')).toHaveText(/newsletter\.csv.*needs a header row/);
+    await expect(app.getButton('Import 2 customers')).toBeHidden();
+  });
+
+  test('refuses a file over 10 MB without an upload', async ({ app, page }) => {
+    await page.route('**/customers/import/preview', (route) => route.abort());
+
+    await app.chooseFile('Choose a file', { ...CUSTOMER_FILE, buffer: Buffer.alloc(10_000_001) });
+
+    await expect(app.getByRole('alert')).toContainText('10 MB');
+  });
 });
 
 test.describe('with a delivered cash order', () => {

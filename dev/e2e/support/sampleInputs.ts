@@ -39,3 +39,9 @@ export const LONG_LABEL_ORDERS = {
     apartment: '1402',
   },
 };
+
+export const FILE_WITHOUT_PHONES = {
+  name: 'newsletter.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from('Name,Email\nDana,dana@example.com'),
+};

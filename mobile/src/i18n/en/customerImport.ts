@@ -16,7 +16,7 @@ export const customerImport = {
     existing_count: 'Already saved',
     rejected_count: 'Need fixing',
   },
-  ignoredColumns: 'Not imported: {{columns}}',
+  ignoredColumns: 'Columns not imported: {{columns}}',
   firstCustomers: 'First new customers',
   skippedRows: 'Rows that will be skipped',
   firstSkippedRows: 'First {{number}} rows that will be skipped',

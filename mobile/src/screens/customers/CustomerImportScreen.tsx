@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { ScreenBody } from '@/components/layout/ScreenBody';
@@ -9,10 +10,13 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { ImportPreviewList } from '@/features/customerImport/ImportPreviewList';
 import { useCustomerImport } from '@/features/customerImport/useCustomerImport';
+import { translateFieldError } from '@/i18n/errorMessages';
+import { joinParts } from '@/i18n/i18n';
 
 export function CustomerImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { preview, chooseFile, isReading, confirmImport, isImporting } = useCustomerImport();
+  const { preview, refusal, chooseFile, isReading, confirmImport, isImporting } =
+    useCustomerImport();
   return (
     <StackScreen title={t('customerImport.title')}>
       {preview ? (
@@ -40,6 +44,12 @@ export function CustomerImportScreen(): ReactNode {
         </ScreenBody>
       )}
       <ScreenFooter>
+        {refusal && (
+          <Banner
+            tone="danger"
+            message={joinParts([refusal.fileName, translateFieldError(refusal.code)])}
+          />
+        )}
         {preview && preview.result.new_count > 0 && (
           <Button
             label={t('customerImport.confirm', { count: preview.result.new_count })}
