@@ -42,3 +42,22 @@ test('webhooks', async ({ api, app, strings, receiverUrl, captureScreen }) => {
   await app.getButton(/#1/).waitFor();
   await captureScreen('webhook-log');
 });
+
+test('webhook failures', async ({ api, app, page, strings, receiverUrl, captureScreen }) => {
+  const { integrations } = strings;
+  const failures = Object.keys(integrations.results).filter((result) => result !== 'received');
+  await api.createReadyBusiness();
+  const webhook = await api.sendRequest('POST', '/webhooks', {
+    url: `${receiverUrl}/500`,
+    events: ['order.delivered'],
+  });
+  await api.sendRequest('POST', `/webhooks/${webhook.id}/test`);
+  const log = await api.sendRequest('GET', `/webhooks/${webhook.id}/deliveries`);
+  const items = failures.map((failure) => ({ ...log.items[0], id: failure, failure }));
+  await page.route('**/deliveries*', (route) => route.fulfill({ json: { ...log, items } }));
+  await app.signIn(api.email);
+  await app.openMenuRow(integrations.title);
+  await app.tapRow(receiverUrl);
+  await app.getText(new RegExp(integrations.results.secret_unreadable)).scrollIntoViewIfNeeded();
+  await captureScreen('webhook-failures');
+});

@@ -1,4 +1,4 @@
-import { CUSTOMER_FILE } from '../e2e/support/sampleInputs';
+import { CUSTOMER_FILE, FILE_WITHOUT_PHONES } from '../e2e/support/sampleInputs';
 import { SEEDED_OWNER_EMAIL, test } from './fixtures';
 
 test('a pasted message @main', async ({ app, strings, captureScreen }) => {
@@ -8,12 +8,15 @@ test('a pasted message @main', async ({ app, strings, captureScreen }) => {
   await captureScreen('new-order-pasted');
 });
 
-test('an import', async ({ api, app, strings, captureScreen }) => {
+test('an import @main', async ({ api, app, strings, captureScreen }) => {
   await api.createBusiness();
   await app.signIn(api.email);
   await app.tapTab(strings.customers.title);
   await app.tapButton(strings.customerImport.action);
   await captureScreen('import-intro');
+  await app.chooseFile(strings.customerImport.choose, FILE_WITHOUT_PHONES);
+  await app.getByRole('alert').waitFor();
+  await captureScreen('import-refused');
   await app.chooseFile(strings.customerImport.choose, CUSTOMER_FILE);
   await app.getButton(strings.customerImport.chooseAnother).waitFor();
   await captureScreen('import-preview');
