@@ -67,3 +67,9 @@ async def test_headers_saved_as_question_marks_refuse_the_file():
         await get_refusal_code(build_csv(ARABIC_HEADER, ROW, encoding="windows-1252"))
         == "arabic_lost"
     )
+
+
+def test_ignored_header_is_truncated_to_100_characters():
+    content = build_csv([*HEADER, "x" * 101])
+
+    assert read_customer_table(content).layout.ignored_headers == ["x" * 100]

@@ -29,6 +29,16 @@ async def test_numeric_cells_are_read_as_digits(phone):
     assert await parse_customers(content) == [CUSTOMER]
 
 
+@pytest.mark.parametrize(
+    "number_format", ["0.00E+00", r"0000\ 0000", r"[<=9999999]###\-####;\(###\)\ ###\-####"]
+)
+async def test_number_format_does_not_change_a_phone(number_format):
+    workbook = build_workbook(HEADER, ["نورة", 55550142, "Salmiya", 10, 5])
+    workbook.active["B2"].number_format = number_format
+
+    assert await parse_customers(save_workbook(workbook)) == [CUSTOMER]
+
+
 async def test_row_numbers_count_title_and_empty_rows():
     content = build_xlsx(["Customers"], [], HEADER, [], [None, *ROW[1:]])
 
@@ -62,6 +72,14 @@ async def test_sheet_without_a_header_row_is_skipped():
     workbook.create_sheet("Cover", 0).append(["Customer list"])
 
     assert await parse_customers(save_workbook(workbook)) == [CUSTOMER]
+
+
+async def test_21st_sheet_is_not_searched():
+    workbook = build_workbook(HEADER, ROW)
+    for _ in range(20):
+        workbook.create_sheet(index=0)
+
+    assert await get_refusal_code(save_workbook(workbook)) == "missing_columns"
 
 
 async def test_hidden_sheet_is_skipped():

@@ -91,7 +91,7 @@ def find_column_layout(cells: Sequence[str]) -> ColumnLayout | None:
         header for index, header in headers.items() if index not in indexes_by_field.values()
     ]
     check_duplicate_columns(ignored_headers)
-    return ColumnLayout(indexes_by_field, ignored_headers)
+    return ColumnLayout(indexes_by_field, [text[:MAX_HEADER_LENGTH] for text in ignored_headers])
 
 
 def has_required_fields(fields: set[str]) -> bool:

@@ -25,10 +25,10 @@ MAX_CHARACTER_COUNT = 60_000_000
 
 @dataclass(frozen=True)
 class CustomerTable:
-    header: SheetRow
     layout: ColumnLayout
     rows: list[SheetRow]
-    # Exceeds the header's cell count when every data row ends with a separator.
+    header_cell_count: int
+    # Exceeds header_cell_count when every data row ends with a separator.
     column_count: int
 
     def split_rows(self, row_count: int) -> Iterator[Self]:
@@ -37,7 +37,7 @@ class CustomerTable:
 
     def is_misaligned(self, row: SheetRow) -> bool:
         """Detect extra cells: an unquoted separator shifts later values into the wrong columns."""
-        extra_text = "".join(row.cells[len(self.header.cells) :]).strip()
+        extra_text = "".join(row.cells[self.header_cell_count :]).strip()
         return bool(extra_text) or len(row.cells) > self.column_count
 
 
@@ -77,7 +77,9 @@ def build_table(header: SheetRow, layout: ColumnLayout, rows: list[SheetRow]) ->
     # Concatenated lists repeat the header.
     data_rows = [row for row in rows if row.cells != header.cells]
     min_cell_count = min((len(row.cells) for row in data_rows), default=0)
-    return CustomerTable(header, layout, data_rows, max(len(header.cells), min_cell_count))
+    return CustomerTable(
+        layout, data_rows, len(header.cells), max(len(header.cells), min_cell_count)
+    )
 
 
 def build_missing_header_error(searched_rows: Iterable[SheetRow]) -> InvalidFieldsError:
